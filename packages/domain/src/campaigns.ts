@@ -1,0 +1,92 @@
+import type { IstDay } from './calendar';
+import type { Verification } from './creators';
+import type { FieldProblem } from './inputs/problems';
+
+export const campaignTypes = ['paid', 'barter', 'open'] as const;
+export type CampaignType = (typeof campaignTypes)[number];
+
+export const campaignStatuses = ['draft', 'live', 'closed'] as const;
+export type CampaignStatus = (typeof campaignStatuses)[number];
+
+export const campaignLanguages = ['any', 'hi', 'en'] as const;
+
+export const applicationStatuses = ['applied', 'accepted', 'rejected', 'withdrawn'] as const;
+export type ApplicationStatus = (typeof applicationStatuses)[number];
+
+export const closedReasons = ['campaign_closed', 'deadline_passed', 'campaign_full'] as const;
+export type ClosedReason = (typeof closedReasons)[number];
+
+export interface Intake {
+  status: CampaignStatus;
+  /** The last day to apply, to its end. */
+  deadline: IstDay;
+  slots: number;
+  slotsTaken: number;
+}
+
+/** Why nobody can apply, or null while applications are open. */
+export function closedReason(campaign: Intake, today: IstDay): ClosedReason | null {
+  if (campaign.status !== 'live') return 'campaign_closed';
+  if (campaign.deadline < today) return 'deadline_passed';
+  return campaign.slotsTaken >= campaign.slots ? 'campaign_full' : null;
+}
+
+export const applyBlocks = [
+  'already_applied',
+  ...closedReasons,
+  'own_brand',
+  'creator_unverified',
+  'creator_stale',
+  'too_few_followers',
+] as const;
+export type ApplyBlock = (typeof applyBlocks)[number];
+
+export interface Applicant {
+  verification: Verification;
+  followers: number;
+  hasApplied: boolean;
+  belongsToBrand: boolean;
+}
+
+/** Why this creator cannot apply, or null if they can. What they cannot mend comes first. */
+export function applyBlock(
+  campaign: Intake & { minFollowers: number },
+  applicant: Applicant,
+  today: IstDay,
+): ApplyBlock | null {
+  if (applicant.hasApplied) return 'already_applied';
+  const closed = closedReason(campaign, today);
+  if (closed) return closed;
+  if (applicant.belongsToBrand) return 'own_brand';
+  if (applicant.verification === 'unverified') return 'creator_unverified';
+  if (applicant.verification === 'stale') return 'creator_stale';
+  return applicant.followers < campaign.minFollowers ? 'too_few_followers' : null;
+}
+
+export interface CampaignTerms {
+  type: CampaignType;
+  budgetPaise: number | null;
+  barterItem: string | null;
+  deliverables: string[];
+  daysToDeliver: number;
+}
+
+/** What a draft may leave empty and a published campaign may not. */
+export function publishingGaps(campaign: CampaignTerms & { brief: string }): FieldProblem[] {
+  const missing = {
+    brief: campaign.brief === '',
+    budget: campaign.type === 'paid' && campaign.budgetPaise === null,
+    barterItem: campaign.type === 'barter' && campaign.barterItem === null,
+    deliverables: campaign.deliverables.length === 0,
+  };
+  return Object.entries(missing).flatMap(([field, isMissing]) =>
+    isMissing ? [{ field, code: 'required' }] : [],
+  );
+}
+
+/** Whether earlier applicants agreed to something other than what the campaign now asks. */
+export function termsDiffer(before: CampaignTerms, after: CampaignTerms): boolean {
+  const essence = (terms: CampaignTerms): string =>
+    JSON.stringify([terms.budgetPaise, terms.barterItem, terms.deliverables, terms.daysToDeliver]);
+  return essence(before) !== essence(after);
+}

@@ -1,0 +1,65 @@
+import { knownCity } from '../india/cities';
+import { isGstin } from '../india/gstin';
+import { limits } from '../limits';
+import { matching, typedInput, type Input } from './typed';
+
+export const phoneInput: Input<string> = typedInput('phone_invalid', (text) => {
+  const national = text
+    .replace(/[ ()-]/g, '')
+    .replace(/^(?:\+91|0091|91(?=\d{10}$))/, '')
+    .replace(/^0(?=\d{10}$)/, '');
+  return /^[6-9]\d{9}$/.test(national) ? `+91${national}` : undefined;
+});
+
+export const codeInput: Input<string> = typedInput('code_invalid', (text) =>
+  matching(text.replace(/[ -]/g, ''), /^\d{6}$/),
+);
+
+const LABEL =
+  /^(?:(?:GSTIN|GST|IFSC|UTR|RRN|UPI|NEFT|IMPS|RTGS|REFERENCE|REF|TRANSACTION|TXN|NUMBER|NO|CODE|ID)\.?(?: ?:-? ?| (?:- )?))+/;
+
+/** A bank or tax reference without the label and spaces that came along when it was copied. */
+const bareReference = (text: string): string =>
+  text.toUpperCase().replace(LABEL, '').replaceAll(' ', '');
+
+export const gstinInput: Input<string> = typedInput('gstin_invalid', (text) => {
+  const gstin = bareReference(text).replaceAll('-', '');
+  return isGstin(gstin) ? gstin : undefined;
+});
+
+export const ifscInput: Input<string> = typedInput('ifsc_invalid', (text) =>
+  matching(bareReference(text).replace(/(?<=^.{4})O/, '0'), /^[A-Z]{4}0[A-Z0-9]{6}$/),
+);
+
+export const utrInput: Input<string> = typedInput('utr_invalid', (text) =>
+  matching(bareReference(text), /^[A-Z0-9]{12,22}$/),
+);
+
+export const upiInput: Input<string> = typedInput(
+  'upi_invalid',
+  (text) => matching(text.toLowerCase(), /^[a-z0-9._-]+@[a-z0-9]+$/),
+  100,
+);
+
+export const accountNumberInput: Input<string> = typedInput('account_number_invalid', (text) =>
+  matching(text.replace(/[ -]/g, ''), /^\d{6,20}$/),
+);
+
+/** Banks take an account holder's name in Latin letters only. */
+export const holderNameInput: Input<string> = typedInput(
+  'holder_name_invalid',
+  (text) => matching(text.replaceAll('’', "'"), /^[A-Za-z][A-Za-z0-9 .'()/-]{3,}$/),
+  50,
+);
+
+const titleCase = (text: string): string =>
+  text.toLowerCase().replace(/(?<=^|[ (-])[a-z]/g, (letter) => letter.toUpperCase());
+
+export const cityInput: Input<string> = typedInput(
+  'city_invalid',
+  (text) => {
+    const name = text.replace(/,.*/, '').trim();
+    return /\p{L}/u.test(name) ? (knownCity(name) ?? titleCase(name)) : undefined;
+  },
+  limits.nameChars,
+);
