@@ -1,0 +1,28 @@
+/** The app's screens, as notifications and redirects link to them. */
+export const appPaths = {
+  welcome: '/welcome',
+  home: '/home',
+  notifications: '/notifications',
+  profile: '/profile',
+  instagramDone: '/instagram/done',
+  deal: (dealId: string): string => `/deals/${dealId}`,
+
+  feed: '/campaigns',
+  campaign: (campaignId: string): string => `/campaigns/${campaignId}`,
+  work: '/work',
+  earnings: '/earnings',
+
+  brandProfile: '/brand/profile',
+  brandCampaigns: '/brand/campaigns',
+  newCampaign: '/brand/campaigns/new',
+  applicants: (campaignId: string): string => `/brand/campaigns/${campaignId}`,
+  editCampaign: (campaignId: string): string => `/brand/campaigns/${campaignId}/edit`,
+  brandDeals: '/brand/deals',
+  billing: '/billing',
+  payment: (paymentId: string): string => `/payments/${paymentId}`,
+} as const;
+
+export const API_PREFIX = '/api/v1';
+
+/** The tus endpoint. Send `purpose` as upload metadata, then finish with `POST /files`. */
+export const UPLOADS_PATH = `${API_PREFIX}/uploads`;

@@ -1,0 +1,102 @@
+import { limits, paymentMethods, paymentStatuses, payoutStatuses } from '@seedha/domain';
+import { z } from 'zod';
+import { payoutDetailsRequest } from '../requests/billing';
+import { id } from '../requests/common';
+import { returnTo } from '../requests/creators';
+import { brandCard } from './brands';
+import { fileUrl, instant, pageOf, pageQuery, paise, uuid } from './common';
+import { endpoints } from './endpoint';
+import { codeSent } from './identity';
+
+export const invoice = z
+  .object({
+    id: uuid,
+    number: z.string(),
+    dealId: uuid,
+    brandId: uuid,
+    brandName: z.string(),
+    campaignTitle: z.string(),
+    creatorName: z.string(),
+    subtotalPaise: paise,
+    cgstPaise: paise,
+    sgstPaise: paise,
+    igstPaise: paise,
+    gstPaise: paise,
+    totalPaise: paise,
+    issuedAt: instant,
+    paidAt: instant.nullable(),
+  })
+  .meta({ id: 'Invoice' });
+
+export const payment = z
+  .object({
+    id: uuid,
+    status: z.enum(paymentStatuses),
+    method: z.enum(paymentMethods),
+    amountPaise: paise,
+    refundPaise: paise.describe('The part that goes back, because its deals were paid some other way.'),
+    dealIds: z.array(uuid),
+  })
+  .meta({ id: 'Payment' });
+
+export const payout = z
+  .object({
+    id: uuid,
+    amountPaise: paise,
+    status: z.enum(payoutStatuses),
+    waitingFor: z.enum(['details', 'hold', 'bank']).nullable().describe('Why it has not arrived: missing or refused details, the 24 hours after changing them, or the bank.'),
+    destination: z.string().nullable().describe('Masked.'),
+    utr: z.string().nullable(),
+    createdAt: instant,
+    sentAt: instant.nullable(),
+  })
+  .meta({ id: 'Payout' });
+
+export const earningsTotals = z.object({
+  paidPaise: paise.describe('Sent to me.'),
+  pendingPaise: paise.describe('Approved, and not yet sent to me.'),
+});
+
+const earnings = pageOf(
+  payout.extend({ dealId: uuid, campaignTitle: z.string(), brand: brandCard }).meta({ id: 'EarningsRow' }),
+)
+  .extend({
+    ...earningsTotals.shape,
+    payoutDetails: z
+      .object({
+        method: z.enum(['upi', 'bank']),
+        holderName: z.string(),
+        destination: z.string().describe('Masked.'),
+        heldUntil: instant.nullable(),
+      })
+      .nullable(),
+  })
+  .meta({ id: 'Earnings' });
+
+export const billingApi = endpoints({
+  listInvoices: {
+    method: 'get',
+    path: '/brands/{brandId}/invoices',
+    summary: 'A brand’s invoices, newest first',
+    query: pageQuery.extend({ status: z.enum(['unpaid', 'paid']).optional() }),
+    reply: pageOf(invoice).extend({ unpaidPaise: paise, unpaidCount: z.int() }),
+  },
+  linkInvoicePdf: {
+    method: 'post',
+    path: '/invoices/{invoiceId}/pdf',
+    summary: 'Get a short-lived address of the PDF, which downloads as an attachment',
+    reply: z.object({ url: fileUrl, fileName: z.string() }),
+  },
+  startPayment: {
+    method: 'post',
+    path: '/payments',
+    summary: 'Pay for deals online. Asking again, also after a refusal, gives the same payment. Its page ends at `returnUrl`',
+    body: z.object({ dealIds: z.array(id).min(1).max(limits.bulkRows), returnTo }),
+    reply: payment.extend({ checkoutUrl: z.url(), returnUrl: z.string() }),
+  },
+  checkPayment: { method: 'post', path: '/payments/{paymentId}/check', summary: 'Ask the gateway how a payment stands, and settle it if it succeeded', reply: payment },
+
+  getEarnings: { method: 'get', path: '/me/earnings', summary: 'My totals, payout details and payouts, newest first', query: pageQuery, reply: earnings },
+  sendPayoutCode: { method: 'post', path: '/me/payout-details/code', summary: 'Send the code that replacing payout details takes', reply: codeSent },
+  savePayoutDetails: { method: 'put', path: '/me/payout-details', summary: 'Say where my money goes. Replacing details holds payouts for 24 hours', body: payoutDetailsRequest },
+});

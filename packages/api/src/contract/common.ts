@@ -1,0 +1,27 @@
+import { categories, limits } from '@seedha/domain';
+import { z } from 'zod';
+import { id } from '../requests/common';
+
+export const uuid = z.uuid();
+export const paise = z.int();
+export const day = z.iso.date();
+export const category = z.enum(categories);
+export const fileUrl = z.string().describe('A path on this server.');
+
+export const instant = z.codec(z.date(), z.iso.datetime(), {
+  decode: (date) => date.toISOString(),
+  encode: (text) => new Date(text),
+});
+
+export const pageQuery = z.object({
+  cursor: id.optional().describe('The `nextCursor` of the page before.'),
+  limit: z.coerce.number().int().min(1).max(limits.pageRows).default(20),
+});
+
+export function pageOf<T extends z.ZodType>(
+  item: T,
+): z.ZodObject<{ items: z.ZodArray<T>; nextCursor: z.ZodNullable<z.ZodString> }> {
+  return z.object({ items: z.array(item), nextCursor: z.string().nullable() });
+}
+
+export const created = z.object({ id: uuid });

@@ -1,0 +1,76 @@
+import type { FieldProblem } from '@seedha/domain';
+
+/** Every refusal: its stable code, its HTTP status, and a title for programmers. */
+export const errors = {
+  bad_request: [400, 'The request could not be read'],
+  invalid_input: [422, 'Some fields need correcting'],
+  too_large: [413, 'The request is over the size limit'],
+  not_signed_in: [401, 'Sign in first'],
+  wrong_origin: [403, 'The request came from another site'],
+  not_found: [404, 'Not found'],
+  rate_limited: [429, 'Too many tries; wait and retry'],
+  internal: [500, 'Something went wrong on the server'],
+  provider_unavailable: [503, 'An outside service is not answering; retry'],
+
+  code_wrong: [422, 'The code is wrong'],
+  code_expired: [422, 'The code has expired or was already used'],
+  code_tries_spent: [429, 'Too many wrong codes; wait for this one to expire'],
+  role_already_chosen: [409, 'This account already has another role'],
+  role_forbidden: [403, 'Your role does not allow this'],
+  setup_incomplete: [409, 'Finish setting up your account first'],
+
+  file_too_large: [413, 'The file is over the size limit'],
+  file_type_unsupported: [415, 'The file is not a supported image or video'],
+  image_too_large: [413, 'The image has more than 50 megapixels'],
+  upload_incomplete: [409, 'The upload has not finished'],
+  file_link_expired: [403, 'The file address has expired'],
+
+  instagram_personal_account: [422, 'Switch to a business or creator account and retry'],
+  instagram_already_linked: [409, 'This Instagram account is linked to someone else'],
+  instagram_login_failed: [422, 'The Instagram login has expired or was not yours; start again'],
+
+  brand_under_review: [409, 'Under review'],
+  brand_rejected: [409, 'The brand was not approved'],
+  brand_limit_reached: [409, 'This account has as many brands as it may'],
+  already_decided: [409, 'This was already decided or replaced'],
+
+  campaign_closed: [409, 'The campaign is closed'],
+  campaign_published: [409, 'A published campaign cannot be deleted or change its type'],
+  slots_below_deals: [409, 'Slots cannot drop below the deals already made'],
+  deadline_passed: [409, 'The last day to apply has passed'],
+  campaign_full: [409, 'All slots are taken'],
+  already_applied: [409, 'You have already applied'],
+  own_brand: [403, 'You belong to this brand'],
+  creator_unverified: [403, 'Connect Instagram first'],
+  creator_stale: [403, 'Reconnect Instagram first'],
+  too_few_followers: [403, 'The campaign asks for more followers'],
+  terms_changed: [409, 'The terms have changed; look again'],
+  offer_not_agreed: [409, 'The creator has not agreed to the new terms yet'],
+  application_decided: [409, 'The application was already accepted, rejected or withdrawn'],
+
+  deal_moved_on: [409, 'The deal has moved on; look again'],
+  draft_outdated: [409, 'A newer draft has arrived; look again'],
+
+  nothing_to_pay: [409, 'One of these deals is not waiting for payment'],
+  mixed_organisations: [422, 'One payment covers deals of one organisation only'],
+  code_required: [403, 'Changing payout details takes a fresh code'],
+} as const satisfies Record<string, readonly [status: number, title: string]>;
+
+export type ErrorCode = keyof typeof errors;
+export const errorCodes = Object.keys(errors) as ErrorCode[];
+
+export interface ProblemDetails {
+  fields?: FieldProblem[];
+  /** The bound that was crossed, in the unit of the thing refused (bytes for files). */
+  limit?: number;
+  triesLeft?: number;
+  retryAfterSeconds?: number;
+}
+
+/** An RFC 9457 problem document. */
+export interface Problem extends ProblemDetails {
+  title: string;
+  status: number;
+  code: ErrorCode;
+  requestId: string;
+}

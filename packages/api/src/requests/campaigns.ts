@@ -1,0 +1,32 @@
+import {
+  campaignLanguages, campaignTypes, categories, cityInput, countInput, dealAmountInput, limits, lineInput, orBlank, textInput,
+} from '@seedha/domain';
+import { z } from 'zod';
+import { optionalNote, requestKey, version } from './common';
+
+/** A draft may leave gaps; `publishingGaps` names those that stop it from going live. */
+export const campaignRequest = z.object({
+  title: lineInput(limits.titleChars),
+  brief: textInput(limits.briefChars),
+  category: z.enum(categories),
+  type: z.enum(campaignTypes),
+  budget: orBlank(dealAmountInput).describe('Rupees per creator, as typed: "10000", "1.5 lakh".'),
+  barterItem: orBlank(lineInput(limits.titleChars)),
+  deliverables: z
+    .array(textInput(limits.titleChars))
+    .overwrite((lines) => lines.filter((line) => line !== ''))
+    .max(limits.deliverables),
+  minFollowers: countInput(0, limits.followers).prefault(0),
+  city: orBlank(cityInput),
+  language: z.enum(campaignLanguages).default('any'),
+  deadline: z.iso.date().regex(/^2/).describe('The last day to apply, in India.'),
+  daysToDeliver: countInput(1, limits.daysToDeliver).prefault(7),
+  slots: countInput(1, limits.slots),
+  requestKey,
+});
+
+export const applyRequest = z.object({
+  note: optionalNote,
+  quote: orBlank(dealAmountInput).describe('Rupees, as typed. Needed for an open budget, and otherwise not used.'),
+  termsVersion: version.optional().describe('The terms that the creator saw. Refused if they have changed.'),
+});

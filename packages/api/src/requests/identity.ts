@@ -1,0 +1,18 @@
+import { codeInput, languages, phoneInput, problem, userRoles } from '@seedha/domain';
+import { z } from 'zod';
+import { name } from './common';
+
+export const sendCodeRequest = z.object({ phone: phoneInput });
+
+export const verifyCodeRequest = z.object({
+  phone: phoneInput,
+  code: codeInput,
+  cookie: z.boolean().default(false).describe('Set an HttpOnly cookie and return no token.'),
+  language: z.enum(languages).optional().describe('The language of a new account.'),
+});
+
+const agreed = z.boolean().refine((ticked) => ticked, problem('must_agree'));
+
+export const chooseRoleRequest = z.object({ role: z.enum(userRoles), consent: agreed, adult: agreed });
+
+export const accountRequest = z.object({ name: name.optional(), language: z.enum(languages).optional() });
