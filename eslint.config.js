@@ -27,7 +27,7 @@ const TOOL_CONFIGS = ['**/*.config.{js,cjs,mjs,ts}', '**/jest*.{js,ts}'];
 
 export default defineConfig(
   globalIgnores([
-    '**/{dist,coverage,.expo,.data,test-results,playwright-report}/',
+    '**/{dist,generated,coverage,.expo,.data,test-results,playwright-report}/',
     'apps/mobile/{android,ios}/',
     '**/expo-env.d.ts',
   ]),

@@ -3,10 +3,11 @@ import { randomUUID } from 'node:crypto';
 import { existsSync, readdirSync } from 'node:fs';
 import { chown, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
-import { delimiter, join } from 'node:path';
+import { dirname, join } from 'node:path';
 import pg from 'pg';
 import { run } from '../bootstrap/run.js';
 import { freePort, LOOPBACK } from './free-port';
+import { findProgram } from './programs';
 import { startService } from './service';
 
 const DEBIAN_VERSIONS = '/usr/lib/postgresql';
@@ -23,11 +24,9 @@ function findPrograms(): string {
   const debian = (existsSync(DEBIAN_VERSIONS) ? readdirSync(DEBIAN_VERSIONS) : [])
     .sort((a, b) => Number(b) - Number(a))
     .map((version) => join(DEBIAN_VERSIONS, version, 'bin'));
-  const folder = [...(process.env.PATH ?? '').split(delimiter), ...debian].find((candidate) =>
-    ['initdb', 'initdb.exe'].some((name) => existsSync(join(candidate, name))),
-  );
-  if (!folder) throw new Error('Postgres was not found. Install it and put initdb on PATH.');
-  return folder;
+  const initdb = findProgram(['initdb'], debian);
+  if (!initdb) throw new Error('Postgres was not found. Install it and put initdb on PATH.');
+  return dirname(initdb);
 }
 
 /** Postgres refuses to run as root. */

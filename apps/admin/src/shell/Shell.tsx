@@ -1,0 +1,77 @@
+import { AppShell, Burger, Group, NavLink, Text } from '@mantine/core';
+import { useDisclosure } from '@mantine/hooks';
+import type { ReactNode } from 'react';
+import { useWords } from '../i18n';
+import { Icon } from '../ui/Icon';
+import { Preferences } from '../ui/Preferences';
+import { Wordmark } from '../ui/Wordmark';
+import { Account } from './Account';
+import { addressOf, useAddress } from './address';
+import { sections } from './sections';
+import classes from './Shell.module.css';
+
+export function Shell({ adminPhone }: { adminPhone: string }): ReactNode {
+  const words = useWords();
+  const [isMenuOpen, menu] = useDisclosure();
+  const { queueId } = useAddress();
+  const current = sections.find((section) => section.id === queueId) ?? sections[0];
+
+  return (
+    <AppShell
+      header={{ height: 64 }}
+      navbar={{ width: 232, breakpoint: 'md', collapsed: { mobile: !isMenuOpen } }}
+      padding={{ base: 'md', md: 24 }}
+    >
+      <AppShell.Header>
+        <Group h="100%" pl={{ base: 4, md: 'lg' }} pr={{ base: 4, md: 'md' }} gap={0} wrap="nowrap">
+          <Burger
+            hiddenFrom="md"
+            size="sm"
+            w={48}
+            h={48}
+            p={15}
+            opened={isMenuOpen}
+            aria-label={words.shell.menu}
+            aria-expanded={isMenuOpen}
+            onClick={menu.toggle}
+          />
+          <Wordmark />
+          <Text visibleFrom="xs" c="dimmed" ml="sm">
+            {words.desk}
+          </Text>
+          <Group ml="auto">
+            <Preferences />
+          </Group>
+        </Group>
+      </AppShell.Header>
+
+      <AppShell.Navbar
+        p="sm"
+        aria-label={words.shell.queues}
+        className={classes.navigation}
+        mod={{ open: isMenuOpen }}
+      >
+        <AppShell.Section grow>
+          {sections.map((section) => (
+            <NavLink
+              key={section.id}
+              className={classes.link}
+              href={addressOf(section.id)}
+              label={section.title(words)}
+              leftSection={<Icon name={section.icon} />}
+              color="primary"
+              variant="light"
+              aria-current={section === current ? 'page' : undefined}
+              onClick={menu.close}
+            />
+          ))}
+        </AppShell.Section>
+        <Account phone={adminPhone} />
+      </AppShell.Navbar>
+
+      <AppShell.Main>
+        <current.Screen queueId={current.id} />
+      </AppShell.Main>
+    </AppShell>
+  );
+}
