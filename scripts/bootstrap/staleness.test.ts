@@ -19,14 +19,17 @@ function write(file: string, content: unknown) {
 
 describe('an install', () => {
   const zod = { 'node_modules/zod': { version: '4.7.3' } };
-  const otherSystem = { 'node_modules/fsevents': { version: '2.3.3', optional: true } };
+  const skipped = {
+    'node_modules/fsevents': { version: '2.3.3', optional: true },
+    'node_modules/ajv': { version: '8.21.0', extraneous: true },
+  };
 
   test.each([
     ['is adopted when it matches the lock file', zod, true],
     ['is redone when a version differs', { 'node_modules/zod': { version: '4.0.0' } }, false],
     ['is redone when a package is missing', {}, false],
   ])('%s', (_name, packages, expected) => {
-    write('package-lock.json', { packages: { '': { version: '0.2.0' }, ...zod, ...otherSystem } });
+    write('package-lock.json', { packages: { '': { version: '0.2.0' }, ...zod, ...skipped } });
     write('node_modules/.package-lock.json', { packages });
     expect(isInstalled(root)).toBe(expected);
   });
