@@ -14,7 +14,7 @@ export const queryClient = new QueryClient({
   defaultOptions: {
     queries: {
       networkMode: 'always',
-      retry: (failures, error) => failures < 1 && !(error instanceof ApiError),
+      retry: (failures, error): boolean => failures < 1 && !(error instanceof ApiError),
     },
     mutations: { networkMode: 'always' },
   },

@@ -65,7 +65,7 @@ export function Changes({
             <Side label={brands.approved} ground="var(--sunken)">
               {show(approved)}
             </Side>
-            <Side label={brands.submitted} ground="var(--mantine-primary-color-light)">
+            <Side label={brands.submitted} ground="var(--highlight)">
               {show(submitted)}
             </Side>
           </SimpleGrid>

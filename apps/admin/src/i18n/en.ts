@@ -27,7 +27,7 @@ export const en = {
     resendIn: (seconds: number): string => `Send again in ${seconds} s`,
     localNote: 'This is a local copy. No real messages are sent, and sample people are made up.',
     useSample: 'Use the sample admin',
-    localCode: 'No message is sent from a local copy. Your code is',
+    localCode: 'Local copy, so your code is shown here:',
   },
   queue: {
     showMore: 'Show more',

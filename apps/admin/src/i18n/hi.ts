@@ -28,7 +28,7 @@ export const hi: Words = {
     resendIn: (seconds): string => `${seconds} सेकंड में दोबारा भेजें`,
     localNote: 'यह लोकल कॉपी है। कोई असली मैसेज नहीं जाता, और सैंपल के लोग काल्पनिक हैं।',
     useSample: 'सैंपल एडमिन से आज़माएँ',
-    localCode: 'लोकल कॉपी से मैसेज नहीं जाता। आपका कोड है',
+    localCode: 'लोकल कॉपी है, इसलिए कोड यहीं है:',
   },
   queue: {
     showMore: 'और दिखाएँ',

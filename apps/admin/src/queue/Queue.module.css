@@ -45,7 +45,7 @@
   }
 
   &[aria-current='true'] {
-    background: var(--mantine-primary-color-light);
+    background: var(--highlight);
     box-shadow: inset 3px 0 var(--primary);
   }
 }

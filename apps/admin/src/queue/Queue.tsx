@@ -1,4 +1,14 @@
-import { Alert, Button, Paper, Skeleton, Stack, Text, Title, useMatches } from '@mantine/core';
+import {
+  Alert,
+  Button,
+  Paper,
+  Skeleton,
+  Stack,
+  Text,
+  Title,
+  useMatches,
+  VisuallyHidden,
+} from '@mantine/core';
 import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useWords } from '../i18n';
@@ -100,16 +110,19 @@ export function Queue<Item extends { id: string }>({
           </Text>
         </div>
       ) : (
-        <Button
-          component="a"
-          href={addressOf(queueId)}
-          className={classes.back}
-          variant="subtle"
-          px="xs"
-          leftSection={<Icon name="back" />}
-        >
-          {words.queue.back}
-        </Button>
+        <>
+          <VisuallyHidden component="h1">{wording.title}</VisuallyHidden>
+          <Button
+            component="a"
+            href={addressOf(queueId)}
+            className={classes.back}
+            variant="subtle"
+            px="xs"
+            leftSection={<Icon name="back" />}
+          >
+            {words.queue.back}
+          </Button>
+        </>
       )}
       {query.data && query.isError && (
         <Alert color="attention" py={4} flex="none">

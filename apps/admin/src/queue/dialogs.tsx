@@ -34,28 +34,36 @@ export function ConfirmDialog({
 }: ConfirmDialogProps): ReactNode {
   const words = useWords();
   return (
-    <Modal opened={opened} title={question} onClose={onClose}>
-      <form
-        noValidate
-        onSubmit={(event) => {
-          event.preventDefault();
-          onSubmit(event);
-        }}
-      >
-        <Stack>
-          {children}
-          <ActionFailure error={request.error} />
-          <Group justify="end" gap="xs">
-            <Button variant="subtle" color="muted" onClick={onClose}>
-              {words.cancel}
-            </Button>
-            <Button type="submit" color={tone} loading={request.isPending}>
-              {confirmLabel}
-            </Button>
-          </Group>
-        </Stack>
-      </form>
-    </Modal>
+    <Modal.Root opened={opened} onClose={onClose} centered radius="lg" padding="lg">
+      <Modal.Overlay />
+      <Modal.Content>
+        <Modal.Body bd="1px solid var(--hairline)" bdrs="lg">
+          <form
+            noValidate
+            onSubmit={(event) => {
+              event.preventDefault();
+              onSubmit(event);
+            }}
+          >
+            <Stack>
+              <Modal.Title fz="lg" fw={700} lh={1.5}>
+                {question}
+              </Modal.Title>
+              {children}
+              <ActionFailure error={request.error} />
+              <Group justify="end" gap="xs">
+                <Button variant="subtle" color="muted" onClick={onClose}>
+                  {words.cancel}
+                </Button>
+                <Button type="submit" color={tone} loading={request.isPending}>
+                  {confirmLabel}
+                </Button>
+              </Group>
+            </Stack>
+          </form>
+        </Modal.Body>
+      </Modal.Content>
+    </Modal.Root>
   );
 }
 

@@ -62,6 +62,7 @@ export function CodeStep({ sent, isLocal, onChangeNumber }: CodeStepProps): Reac
             variant="subtle"
             px="xs"
             fz="sm"
+            bg="transparent"
             disabled={waitSeconds > 0}
             loading={resend.isPending}
             onClick={() => resend.mutate({ body: { phone } })}

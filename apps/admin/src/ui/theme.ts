@@ -6,7 +6,6 @@ import {
   createTheme,
   type CSSVariablesResolver,
   defaultVariantColorsResolver,
-  Modal,
   Paper,
   Textarea,
   TextInput,
@@ -18,6 +17,7 @@ const tokens = {
   background: ['#FAF8F4', '#12101A'],
   surface: ['#FFFFFF', '#1D1A29'],
   sunken: ['#F2EFE8', '#272336'],
+  highlight: ['#ECEAFC', '#2B2656'],
   hairline: ['#E6E1D8', '#322E44'],
   outline: ['#8C8698', '#7A7490'],
   ink: ['#1A1726', '#F3F0FA'],
@@ -51,7 +51,7 @@ function scheme(index: 0 | 1): Record<string, string> {
     '--mantine-color-disabled-color': 'var(--muted)',
     // Mantine reads its accent from the primary colour's variables; the default one is blue.
     '--mantine-color-blue-filled': 'var(--primary)',
-    '--mantine-color-blue-light': mix('primary', 10, 'surface'),
+    '--mantine-color-blue-light': 'var(--highlight)',
     '--mantine-color-gray-3': 'var(--hairline)',
     '--mantine-color-dark-4': 'var(--hairline)',
     '--mantine-color-dark-6': 'var(--sunken)',
@@ -92,7 +92,11 @@ const variantColorResolver: VariantColorsResolver = (input) => {
 
 const field = {
   defaultProps: { size: 'md' },
-  styles: { input: { minHeight: TOUCH_TARGET }, label: { marginBottom: 4 } },
+  styles: {
+    input: { minHeight: TOUCH_TARGET },
+    label: { marginBottom: 4 },
+    description: { lineHeight: 1.5, marginBottom: 8 },
+  },
 } as const;
 
 export const theme = createTheme({
@@ -131,10 +135,6 @@ export const theme = createTheme({
     Button: Button.extend({
       defaultProps: { size: 'md', variant: 'filled', h: TOUCH_TARGET },
       styles: { label: { lineHeight: 1.5 } },
-    }),
-    Modal: Modal.extend({
-      defaultProps: { centered: true, radius: 'lg', padding: 'lg', withCloseButton: false },
-      styles: { title: { fontSize: '1.125rem', fontWeight: 700, lineHeight: 1.5 } },
     }),
     Paper: Paper.extend({ defaultProps: { radius: 'lg' } }),
     Textarea: Textarea.extend(field),
