@@ -11,7 +11,7 @@ import { serverBundle } from './build/server-bundle';
 import { freePort, LOOPBACK } from './support/free-port';
 import { stopProcess } from './support/service';
 
-const SERVER_PATHS = '^/(api|local|healthz|readyz)(/|\\?|$)';
+const SERVER_PATHS = '^/(api|files|local|healthz|readyz)(/|\\?|$)';
 const APP_PATHS = '^/(?!admin(/|\\?|$))';
 
 const port = Number(process.env.PORT ?? 3000);
