@@ -1,0 +1,1 @@
+export { BrandProfileScreen as default } from '@/features/brandProfile/BrandProfileScreen';

@@ -1,0 +1,1 @@
+export { InstagramDoneScreen as default } from '@/features/creatorProfile/InstagramDoneScreen';

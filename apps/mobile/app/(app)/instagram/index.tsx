@@ -1,0 +1,1 @@
+export { InstagramScreen as default } from '@/features/creatorProfile/InstagramScreen';

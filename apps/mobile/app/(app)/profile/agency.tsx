@@ -1,0 +1,1 @@
+export { EditAgencyScreen as default } from '@/features/brandProfile/AgencyScreens';

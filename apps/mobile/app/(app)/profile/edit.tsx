@@ -1,0 +1,1 @@
+export { EditCreatorScreen as default } from '@/features/creatorProfile/CreatorFormScreens';

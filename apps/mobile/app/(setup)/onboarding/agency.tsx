@@ -1,0 +1,1 @@
+export { AgencySetupScreen as default } from '@/features/brandProfile/AgencyScreens';

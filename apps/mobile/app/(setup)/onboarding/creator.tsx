@@ -1,0 +1,1 @@
+export { CreatorSetupScreen as default } from '@/features/creatorProfile/CreatorFormScreens';

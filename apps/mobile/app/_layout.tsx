@@ -1,0 +1,1 @@
+export { App as default, Crashed as ErrorBoundary } from '@/shell/App';

@@ -1,0 +1,21 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+import { watchConnection } from '@/platform/connection';
+
+/** Makes queries refresh when the app returns to the foreground or the network comes back. */
+export function watchAppAndNetwork(): void {
+  onlineManager.setEventListener(watchConnection);
+  focusManager.setEventListener((setFocused) => {
+    const subscription = AppState.addEventListener('change', (state) =>
+      setFocused(state === 'active'),
+    );
+    return (): void => subscription.remove();
+  });
+}
+
+const subscribe = (listener: () => void): (() => void) => onlineManager.subscribe(listener);
+
+export function useIsOnline(): boolean {
+  return useSyncExternalStore(subscribe, () => onlineManager.isOnline());
+}

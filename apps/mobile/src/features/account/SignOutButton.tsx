@@ -1,0 +1,44 @@
+import { formatPhone } from '@seedha/domain';
+import { useMutation } from '@tanstack/react-query';
+import LogOut from 'lucide-react-native/icons/log-out';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { client } from '@/api';
+import { setSession } from '@/api/session';
+import { sessionStore } from '@/platform/sessionStore';
+import { useMe } from '@/session';
+import { Button, ConfirmDialog, IconButton } from '@/ui';
+
+async function signOut(): Promise<void> {
+  await client.POST('/auth/sign-out').catch((error: unknown) => {
+    // A phone can forget its token offline. Only the server can remove a browser's cookie.
+    if (sessionStore.usesCookie) throw error;
+  });
+  await setSession(null);
+}
+
+export function SignOutButton({ iconOnly }: { iconOnly?: boolean }): ReactNode {
+  const { t } = useTranslation('account');
+  const { phone } = useMe().account;
+  const [isAsking, setIsAsking] = useState(false);
+  const { mutate, isPending } = useMutation({ mutationFn: signOut, meta: { refresh: false } });
+  const button = {
+    icon: LogOut,
+    label: t('signOut.action'),
+    onPress: (): void => setIsAsking(true),
+  };
+  return (
+    <>
+      {iconOnly ? <IconButton {...button} /> : <Button variant="outline" {...button} />}
+      <ConfirmDialog
+        visible={isAsking}
+        title={t('signOut.title')}
+        message={t('signOut.message', { phone: formatPhone(phone) })}
+        confirmLabel={t('signOut.action')}
+        loading={isPending}
+        onConfirm={mutate}
+        onClose={() => setIsAsking(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,66 @@
+import type { Schemas } from '@seedha/api';
+import { cityName, formatCount } from '@seedha/domain';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Divider } from 'react-native-paper';
+import { useLanguage } from '@/i18n';
+import { Avatar, Badge, Card, CategoryBadge, Column, Heading, Row, Text } from '@/ui';
+
+function Figure({ label, value }: { label: string; value: string }): ReactNode {
+  return (
+    <Column gap="none" grow>
+      <Text variant="heading">{value}</Text>
+      <Text variant="small" tone="muted">
+        {label}
+      </Text>
+    </Column>
+  );
+}
+
+/** The creator's own profile, much as a brand sees it. */
+export function CreatorSummary({ creator }: { creator: Schemas['OwnCreatorProfile'] }): ReactNode {
+  const { t } = useTranslation('creatorProfile');
+  const city = cityName(creator.city, useLanguage());
+  const isVerified = creator.verification === 'verified';
+  return (
+    <Card>
+      <Row gap="lg">
+        <Avatar name={creator.name} url={creator.avatarUrl} size={72} />
+        <Column gap="none" grow>
+          <Heading>{creator.name}</Heading>
+          <Text variant="small" tone="muted" style={{ marginBottom: 4 }}>
+            {creator.username ? `@${creator.username} · ${city}` : city}
+          </Text>
+          <Badge
+            label={t(`verification.${creator.verification}`)}
+            tone={isVerified ? 'money' : 'attention'}
+            icon={isVerified ? BadgeCheck : undefined}
+          />
+        </Column>
+      </Row>
+      {creator.bio ? <Text>{creator.bio}</Text> : null}
+      <Row gap="sm" wrap>
+        {creator.categories.map((category) => (
+          <CategoryBadge key={category} category={category} />
+        ))}
+      </Row>
+      {creator.verification !== 'unverified' && (
+        <>
+          <Divider />
+          <Row align="flex-start">
+            <Figure label={t('followers')} value={formatCount(creator.followers)} />
+            <Figure
+              label={t('engagement')}
+              value={
+                creator.engagementPercent === null
+                  ? t('noEngagement')
+                  : `${creator.engagementPercent.toFixed(1)}%`
+              }
+            />
+          </Row>
+        </>
+      )}
+    </Card>
+  );
+}

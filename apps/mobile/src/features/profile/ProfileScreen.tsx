@@ -1,0 +1,27 @@
+import { appPaths } from '@seedha/api';
+import { formatPhone } from '@seedha/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SignOutButton } from '@/features/account/SignOutButton';
+import { BrandOverview } from '@/features/brandProfile/BrandOverview';
+import { CreatorOverview } from '@/features/creatorProfile/CreatorOverview';
+import { useMe, useSide } from '@/session';
+import { Column, Screen, Text } from '@/ui';
+import { Settings } from './Settings';
+
+export function ProfileScreen(): ReactNode {
+  const { t } = useTranslation('account');
+  const { account } = useMe();
+  return (
+    <Screen title={t('profile.title')} back={appPaths.home} width="form">
+      {useSide() === 'creator' ? <CreatorOverview /> : <BrandOverview />}
+      <Settings />
+      <Column gap="sm">
+        <SignOutButton />
+        <Text variant="small" tone="muted" align="center">
+          {t('profile.signedInAs', { phone: formatPhone(account.phone) })}
+        </Text>
+      </Column>
+    </Screen>
+  );
+}

@@ -1,0 +1,76 @@
+export const account = {
+  pitch: {
+    headline: 'Brand deals, with nobody in between',
+    promise: 'Creators get every rupee agreed. Brands get verified creators and a GST invoice.',
+    agreed: 'Brand offers',
+    received: 'Creator gets',
+    noCut: '0% cut',
+  },
+  welcome: {
+    title: 'Sign in or join free',
+    phone: 'Mobile number',
+    phoneHint: 'We’ll send a code on WhatsApp, or by SMS if that fails.',
+    getCode: 'Get code',
+    failed: 'Couldn’t sign in, retry',
+  },
+  local: {
+    title: 'This is a trial copy',
+    message:
+      'No real money or messages move. Use any number, and its code appears on the next screen.',
+    samples: 'Or try a made-up account',
+    signInAs: 'Sign in as {{name}}, {{role}}',
+    sampleRole: '{{role}} · made up',
+    code: 'Your code is {{code}}',
+    codeNote: 'This trial copy sends no messages, so the code is shown here.',
+    useCode: 'Use this code',
+  },
+  code: {
+    title: 'Enter the code',
+    sentTo: 'Sent on WhatsApp to {{phone}}. It works for 10 minutes.',
+    label: '6-digit code',
+    verify: 'Sign in',
+    resend: 'Send the code again',
+    resendIn_one: 'You can ask again in {{count}} second',
+    resendIn_other: 'You can ask again in {{count}} seconds',
+    resent: 'Code sent again',
+  },
+  roles: {
+    creator: 'Creator',
+    brand: 'Brand',
+    agency: 'Agency',
+  },
+  role: {
+    title: 'What brings you here?',
+    label: 'Choose one. It can’t be changed later.',
+    creator: 'Find paid deals and keep every rupee',
+    brand: 'Post campaigns and hire verified creators',
+    agency: 'Run several brands with one login',
+    noticeTitle: 'What we keep, and why',
+    notice: {
+      phone: 'Your number, to sign you in. The other side of a deal never sees it.',
+      profile:
+        'Your profile and Instagram figures, so that creators and brands can choose each other.',
+      money: 'Your deals, and payout or billing details, to move money and issue GST invoices.',
+    },
+    consent: 'I agree to this use of my details',
+    adult: 'I am 18 or older',
+  },
+  step: 'Step {{step}} of {{steps}}',
+  profile: {
+    title: 'Profile',
+    settings: 'Settings',
+    language: 'Language',
+    theme: 'Appearance',
+    themes: {
+      system: 'Automatic',
+      light: 'Light',
+      dark: 'Dark',
+    },
+    signedInAs: 'Signed in with {{phone}}',
+  },
+  signOut: {
+    action: 'Sign out',
+    title: 'Sign out of this device?',
+    message: 'You’ll need a new code on {{phone}} to come back.',
+  },
+} as const;

@@ -1,0 +1,1 @@
+export const brandCampaigns = { title: 'Campaigns' } as const;

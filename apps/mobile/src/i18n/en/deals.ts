@@ -1,0 +1,1 @@
+export const deals = { title: 'Deals' } as const;

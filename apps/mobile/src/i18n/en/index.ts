@@ -1,0 +1,12 @@
+export { account } from './account';
+export { billing } from './billing';
+export { brandCampaigns } from './brandCampaigns';
+export { brandProfile } from './brandProfile';
+export { campaigns } from './campaigns';
+export { common } from './common';
+export { creatorProfile } from './creatorProfile';
+export { deals } from './deals';
+export { earnings } from './earnings';
+export { errors } from './errors';
+export { home } from './home';
+export { notifications } from './notifications';

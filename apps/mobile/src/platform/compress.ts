@@ -1,0 +1,30 @@
+import { File } from 'expo-file-system';
+import { Image, Video } from 'react-native-compressor';
+import type { LocalFile } from './picker';
+
+// The compressor sometimes reports success and writes little more than a header.
+const nearlyEmptyBytes = 2048;
+
+/** A smaller copy for a slow network, or the original when compressing fails or gains nothing. */
+export async function compress(
+  file: LocalFile,
+  onProgress?: (fraction: number) => void,
+): Promise<LocalFile> {
+  const original = { ...file, size: new File(file.uri).size };
+  try {
+    const isVideo = file.kind === 'video';
+    const uri = isVideo
+      ? await Video.compress(file.uri, { compressionMethod: 'auto', maxSize: 1280 }, onProgress)
+      : await Image.compress(file.uri, {
+          compressionMethod: 'manual',
+          maxWidth: 2160,
+          maxHeight: 2160,
+          quality: 0.85,
+        });
+    const { size } = new File(uri);
+    if (size < nearlyEmptyBytes || size >= original.size) return original;
+    return { ...file, uri, size, mimeType: isVideo ? 'video/mp4' : 'image/jpeg' };
+  } catch {
+    return original;
+  }
+}

@@ -1,0 +1,9 @@
+/** The browser already knows when it is offline, so nothing polls the server. */
+export function watchConnection(report: (isOnline: boolean) => void): () => void {
+  const listening = new AbortController();
+  const update = (): void => report(navigator.onLine);
+  window.addEventListener('online', update, listening);
+  window.addEventListener('offline', update, listening);
+  update();
+  return (): void => listening.abort();
+}

@@ -1,0 +1,5 @@
+/** Only a browser has a tab to name. */
+export const usePageTitle: (title: string) => void = () => undefined;
+
+/** Only a browser needs telling which language and colour scheme its page is in. */
+export const describePage: (page: { language: string; scheme: string }) => void = () => undefined;

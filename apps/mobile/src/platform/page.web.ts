@@ -1,0 +1,12 @@
+import { useEffect } from 'react';
+
+export function usePageTitle(title: string): void {
+  useEffect(() => {
+    document.title = title;
+  }, [title]);
+}
+
+export function describePage({ language, scheme }: { language: string; scheme: string }): void {
+  document.documentElement.lang = language;
+  document.documentElement.style.colorScheme = scheme;
+}

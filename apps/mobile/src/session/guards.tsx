@@ -1,0 +1,80 @@
+import { appPaths } from '@seedha/api';
+import { Redirect, usePathname, useUnstableGlobalHref } from 'expo-router';
+import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+import { api } from '@/api';
+import { session } from '@/api/session';
+import { useStore } from '@/lib/store';
+import { Column, QueryState, useColors } from '@/ui';
+import { MeContext, useMe, useSide } from './account';
+import { accountPaths, setupPath, sideOf } from './paths';
+import { landingPath, rememberLink } from './pendingLink';
+
+export function useIsSignedIn(): boolean {
+  return useStore(session) !== null;
+}
+
+export function SignedOutOnly({ children }: PropsWithChildren): ReactNode {
+  return useIsSignedIn() ? <Redirect href={landingPath()} /> : children;
+}
+
+function WithMe({ children }: PropsWithChildren): ReactNode {
+  const { t } = useTranslation();
+  const { primary } = useColors();
+  // The interval keeps the bell and the review status current while the app is open.
+  const me = api.useQuery('get', '/me', undefined, { refetchInterval: 30_000 });
+  if (me.data) return <MeContext value={me.data}>{children}</MeContext>;
+  return (
+    <Column grow justify="center">
+      <QueryState
+        query={me}
+        skeleton={<ActivityIndicator size="large" color={primary} aria-label={t('loading')} />}
+      >
+        {() => null}
+      </QueryState>
+    </Column>
+  );
+}
+
+export function SignedInOnly({ children }: PropsWithChildren): ReactNode {
+  return useIsSignedIn() ? <WithMe>{children}</WithMe> : <Redirect href={appPaths.welcome} />;
+}
+
+/** Holds an unfinished account on its next setup screen. */
+export function SetupOnly({ children }: PropsWithChildren): ReactNode {
+  const me = useMe();
+  const next = setupPath(me);
+  const path = usePathname();
+  if (next === path) return children;
+  const needsInstagram = me.creator?.verification === 'unverified';
+  return <Redirect href={next ?? (needsInstagram ? accountPaths.instagram : landingPath())} />;
+}
+
+function OwnSideOnly({ children }: PropsWithChildren): ReactNode {
+  const side = useSide();
+  const path = usePathname();
+  useEffect(() => {
+    if (path !== accountPaths.instagram) rememberLink(undefined);
+  }, [path]);
+  return (sideOf(path) ?? side) === side ? children : <Redirect href={appPaths.home} />;
+}
+
+function SetUpAlready({ children }: PropsWithChildren): ReactNode {
+  const next = setupPath(useMe());
+  return next ? <Redirect href={next} /> : <OwnSideOnly>{children}</OwnSideOnly>;
+}
+
+/** The app proper. Someone who arrives signed out comes back to the same screen afterwards. */
+export function ReadyOnly({ children }: PropsWithChildren): ReactNode {
+  const href = useUnstableGlobalHref();
+  const [askedFor] = useState(useIsSignedIn() ? undefined : href);
+  useEffect(() => {
+    if (askedFor) rememberLink(askedFor);
+  }, [askedFor]);
+  return (
+    <SignedInOnly>
+      <SetUpAlready>{children}</SetUpAlready>
+    </SignedInOnly>
+  );
+}

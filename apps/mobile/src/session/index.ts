@@ -1,0 +1,2 @@
+export { switchWorkspace, useBrand, useCreator, useMe, useSide } from './account';
+export { accountPaths, type Side } from './paths';

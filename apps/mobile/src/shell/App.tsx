@@ -1,0 +1,47 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import type { ErrorBoundaryProps } from 'expo-router';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { queryClient } from '@/api';
+import { watchAppAndNetwork } from '@/api/online';
+import { loadSession } from '@/api/session';
+import { loadPreferences } from '@/lib/preferences';
+import { Navigator } from '@/platform/navigation';
+import { Column, EmptyState, ToastHost } from '@/ui';
+import { ThemeProvider } from '@/ui/theme/ThemeProvider';
+
+export function App(): ReactNode {
+  const [isLoaded, setIsLoaded] = useState(false);
+  useEffect(() => {
+    watchAppAndNetwork();
+    void Promise.all([loadPreferences(), loadSession()]).then(() => setIsLoaded(true));
+  }, []);
+
+  if (!isLoaded) return null;
+  return (
+    <QueryClientProvider client={queryClient}>
+      <ThemeProvider>
+        <Navigator />
+        <ToastHost />
+      </ThemeProvider>
+    </QueryClientProvider>
+  );
+}
+
+export function Crashed({ retry }: ErrorBoundaryProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <ThemeProvider>
+      <Column grow justify="center">
+        <EmptyState
+          icon={TriangleAlert}
+          tone="danger"
+          title={t('crashed.title')}
+          message={t('crashed.message')}
+          action={{ label: t('retry'), onPress: () => void retry() }}
+        />
+      </Column>
+    </ThemeProvider>
+  );
+}

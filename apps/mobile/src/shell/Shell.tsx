@@ -1,0 +1,29 @@
+import { usePathname } from 'expo-router';
+import type { ReactNode } from 'react';
+import { Navigator } from '@/platform/navigation';
+import { Column, Row, ScreenChrome, useIsWide } from '@/ui';
+import { HeaderActions } from './HeaderActions';
+import { SideRail } from './SideRail';
+import { TabBar } from './TabBar';
+import { tabPaths } from './tabs';
+import { WorkspaceSwitcher } from './WorkspaceSwitcher';
+
+const phoneHeader = { headerActions: <HeaderActions />, switcher: <WorkspaceSwitcher /> };
+
+/** The frame around every signed-in screen: tabs on a phone, a rail on a laptop. */
+export function Shell(): ReactNode {
+  const isWide = useIsWide();
+  const isAtTab = tabPaths.includes(usePathname());
+  const hasTabBar = isAtTab && !isWide;
+  return (
+    <Row grow gap="none" align="stretch">
+      {isWide && <SideRail />}
+      <Column grow gap="none">
+        <ScreenChrome value={{ hasTabBar, ...(!isWide && phoneHeader) }}>
+          <Navigator instant={tabPaths} />
+        </ScreenChrome>
+        {hasTabBar && <TabBar />}
+      </Column>
+    </Row>
+  );
+}

@@ -1,0 +1,68 @@
+import { appPaths } from '@seedha/api';
+import { usePathname } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { openTab } from '@/platform/navigation';
+import { useSide } from '@/session';
+import { Icon, radius, space, Text, Touchable, useColors } from '@/ui';
+import { tabs } from './tabs';
+
+export function TabBar(): ReactNode {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const { bottom } = useSafeAreaInsets();
+  const path = usePathname();
+  return (
+    <View
+      role="navigation"
+      aria-label={t('nav.label')}
+      style={[
+        styles.bar,
+        { backgroundColor: colors.surface, borderColor: colors.hairline, paddingBottom: bottom },
+      ]}
+    >
+      {tabs[useSide()].map((tab) => {
+        const isCurrent = tab.path === path;
+        const tone = isCurrent ? 'primary' : 'muted';
+        return (
+          <Touchable
+            key={tab.path}
+            role="link"
+            {...currentPage(isCurrent)}
+            onPress={() => isCurrent || openTab(tab.path, appPaths.home)}
+            style={styles.tab}
+          >
+            <View style={[styles.pill, isCurrent && { backgroundColor: colors.primarySoft }]}>
+              <Icon icon={tab.icon} size={22} tone={tone} />
+            </View>
+            <Text variant="caption" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.3}>
+              {t(`nav.${tab.label}`)}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+/** Marks the current page, as a browser and as a phone each understand it. */
+export function currentPage(isCurrent: boolean): object {
+  return {
+    'aria-current': isCurrent ? 'page' : undefined,
+    accessibilityState: { selected: isCurrent },
+  };
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', borderTopWidth: 1 },
+  tab: { flex: 1, alignItems: 'center', gap: 2, paddingTop: space.sm, paddingBottom: 6 },
+  pill: {
+    width: 56,
+    height: 32,
+    borderRadius: radius.lg,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,42 @@
+import { appPaths } from '@seedha/api';
+import BriefcaseBusiness from 'lucide-react-native/icons/briefcase-business';
+import Handshake from 'lucide-react-native/icons/handshake';
+import House from 'lucide-react-native/icons/house';
+import Megaphone from 'lucide-react-native/icons/megaphone';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import Wallet from 'lucide-react-native/icons/wallet';
+import type { Side } from '@/session';
+import { isWithin } from '@/session/paths';
+import type { IconType } from '@/ui';
+
+export interface Tab {
+  label: 'home' | 'campaigns' | 'work' | 'earnings' | 'deals' | 'billing';
+  path: string;
+  icon: IconType;
+  /** Another root whose screens belong under this tab. */
+  also?: string;
+}
+
+const home: Tab = { label: 'home', path: appPaths.home, icon: House };
+
+/** The bar holds up to five. */
+export const tabs: Record<Side, Tab[]> = {
+  creator: [
+    home,
+    { label: 'campaigns', path: appPaths.feed, icon: Megaphone },
+    { label: 'work', path: appPaths.work, icon: BriefcaseBusiness, also: '/deals' },
+    { label: 'earnings', path: appPaths.earnings, icon: Wallet },
+  ],
+  brand: [
+    home,
+    { label: 'campaigns', path: appPaths.brandCampaigns, icon: Megaphone },
+    { label: 'deals', path: appPaths.brandDeals, icon: Handshake, also: '/deals' },
+    { label: 'billing', path: appPaths.billing, icon: ReceiptText, also: '/payments' },
+  ],
+};
+
+export const tabPaths = Object.values(tabs).flatMap((side) => side.map((tab) => tab.path));
+
+export function isUnderTab(path: string, tab: Tab): boolean {
+  return isWithin(path, tab.path) || isWithin(path, tab.also ?? tab.path);
+}

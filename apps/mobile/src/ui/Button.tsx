@@ -1,0 +1,139 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { CountBadge } from './Badge';
+import { Icon, type IconType } from './Icon';
+import { Text } from './Text';
+import { radius, space, tintOf, touchTarget, useColors, type Colors, type Tint } from './theme';
+import { Touchable } from './Touchable';
+
+type Variant = 'primary' | 'secondary' | 'outline' | 'text' | 'danger';
+
+export interface ButtonProps {
+  label: string;
+  onPress: () => void;
+  /** `primary` is for the one main action of a screen. */
+  variant?: Variant;
+  icon?: IconType;
+  loading?: boolean;
+  /** Disables the button, and is shown under it. */
+  disabledReason?: string | null;
+  /** Only for a reason that the screen already shows. */
+  disabled?: boolean;
+  /** A fuller name, where several buttons share a label. */
+  accessibilityLabel?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+function paint(colors: Colors, variant: Variant, isOff: boolean): Tint {
+  if (isOff) return { ink: colors.muted, fill: variant === 'text' ? 'transparent' : colors.sunken };
+  return {
+    primary: { ink: colors.onPrimary, fill: colors.primary },
+    secondary: tintOf(colors, 'primary'),
+    outline: { ink: colors.ink, fill: colors.surface },
+    text: { ink: colors.primary, fill: 'transparent' },
+    danger: tintOf(colors, 'danger'),
+  }[variant];
+}
+
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  loading = false,
+  disabledReason,
+  disabled = false,
+  accessibilityLabel,
+  style,
+}: ButtonProps): ReactNode {
+  const colors = useColors();
+  const isOff = disabled || Boolean(disabledReason);
+  const { ink, fill } = paint(colors, variant, isOff);
+  return (
+    <View style={[styles.frame, style]}>
+      <View style={{ backgroundColor: fill, borderRadius: radius.md }}>
+        <Touchable
+          onPress={() => onPress()}
+          disabled={isOff || loading}
+          aria-busy={loading}
+          aria-label={accessibilityLabel ?? label}
+          accessibilityHint={disabledReason ?? undefined}
+          style={[
+            styles.button,
+            variant === 'text' && { paddingHorizontal: space.md },
+            variant === 'outline' && { borderWidth: 1, borderColor: colors.hairline },
+          ]}
+        >
+          {loading ? (
+            <ActivityIndicator aria-hidden color={ink} />
+          ) : (
+            icon && <Icon icon={icon} color={ink} />
+          )}
+          <Text variant="strong" align="center" style={{ color: ink }}>
+            {label}
+          </Text>
+        </Touchable>
+      </View>
+      {disabledReason ? (
+        <Text variant="small" tone="muted" align="center">
+          {disabledReason}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+interface IconButtonProps {
+  icon: IconType;
+  label: string;
+  onPress: () => void;
+  count?: number;
+  role?: 'button' | 'link';
+  disabled?: boolean;
+}
+
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  count = 0,
+  role = 'button',
+  disabled,
+}: IconButtonProps): ReactNode {
+  return (
+    <Touchable
+      role={role}
+      aria-label={label}
+      onPress={() => onPress()}
+      disabled={disabled}
+      style={styles.iconButton}
+    >
+      <Icon icon={icon} size={22} tone={disabled ? 'muted' : 'ink'} />
+      <View style={styles.count}>
+        <CountBadge count={count} />
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { gap: space.xs, maxWidth: '100%' },
+  button: {
+    minHeight: touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.lg + space.xs,
+    paddingVertical: space.sm,
+    borderRadius: radius.md,
+  },
+  iconButton: {
+    width: touchTarget,
+    height: touchTarget,
+    borderRadius: radius.md,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  count: { position: 'absolute', top: 3, right: 2 },
+});

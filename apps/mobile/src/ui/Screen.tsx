@@ -1,0 +1,156 @@
+import { router } from 'expo-router';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import { createContext, use, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { usePageTitle } from '@/platform/page';
+import { IconButton } from './Button';
+import { Column, Row } from './Layout';
+import { OfflineBanner } from './OfflineBanner';
+import { Heading, Text } from './Text';
+import { contentWidth, space, useColors } from './theme';
+import { useGutter, useIsWide } from './useIsWide';
+import { useRefreshControl } from './useRefreshControl';
+
+/** What the shell adds to a screen: the bell and avatar, the brand switcher, and a tab bar under it. */
+export const ScreenChrome = createContext<{
+  headerActions?: ReactNode;
+  switcher?: ReactNode;
+  hasTabBar: boolean;
+}>({ hasTabBar: false });
+
+export function goBack(fallback: string): void {
+  if (router.canGoBack()) router.back();
+  else router.replace(fallback);
+}
+
+export interface ScreenProps {
+  title: string;
+  subtitle?: string;
+  /** Shows the back arrow. It leads to this path when the screen was opened by a link. */
+  back?: string;
+  actions?: ReactNode;
+  /** The main action, pinned above the keyboard and the home bar. */
+  footer?: ReactNode;
+  onRefresh?: () => Promise<unknown>;
+  /** False when the content scrolls by itself and keeps its own margins: `PagedList`, `SplitView`. */
+  scroll?: boolean;
+  width?: keyof typeof contentWidth;
+  children: ReactNode;
+}
+
+export function Screen({
+  title,
+  subtitle,
+  back,
+  actions,
+  footer,
+  onRefresh,
+  scroll = true,
+  width = 'reading',
+  children,
+}: ScreenProps): ReactNode {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const isWide = useIsWide();
+  const gutter = useGutter();
+  const insets = useSafeAreaInsets();
+  const chrome = use(ScreenChrome);
+  const refreshControl = useRefreshControl(onRefresh);
+  usePageTitle(`${title} · ${t('productName')}`);
+
+  const column = [styles.column, { maxWidth: contentWidth[width] + 2 * gutter }];
+  const bottomInset = chrome.hasTabBar ? 0 : insets.bottom;
+  return (
+    <KeyboardAvoidingView
+      role="main"
+      behavior="padding"
+      style={[styles.fill, { backgroundColor: colors.background }]}
+    >
+      <View
+        style={[
+          styles.fill,
+          { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
+        ]}
+      >
+        <OfflineBanner />
+        {back === undefined && chrome.switcher}
+        <Row
+          gap="xs"
+          style={[
+            column,
+            styles.header,
+            { paddingHorizontal: gutter },
+            isWide && styles.wideHeader,
+          ]}
+        >
+          {back !== undefined && (
+            <View style={styles.back}>
+              <IconButton icon={ArrowLeft} label={t('back')} onPress={() => goBack(back)} />
+            </View>
+          )}
+          <Column gap="none" grow>
+            <Heading
+              level={1}
+              variant={back === undefined || isWide ? 'title' : 'heading'}
+              numberOfLines={2}
+            >
+              {title}
+            </Heading>
+            {subtitle ? (
+              <Text variant="small" tone="muted" numberOfLines={2}>
+                {subtitle}
+              </Text>
+            ) : null}
+          </Column>
+          {actions}
+          {back === undefined && chrome.headerActions}
+        </Row>
+        {scroll ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            refreshControl={refreshControl}
+            contentContainerStyle={[
+              column,
+              styles.content,
+              { paddingHorizontal: gutter, paddingBottom: space.xxl + (footer ? 0 : bottomInset) },
+            ]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[column, styles.fill, { paddingBottom: footer ? 0 : bottomInset }]}>
+            {children}
+          </View>
+        )}
+        {footer ? (
+          <View
+            style={{
+              backgroundColor: colors.surface,
+              borderTopWidth: 1,
+              borderColor: colors.hairline,
+              paddingBottom: bottomInset,
+            }}
+          >
+            <Column
+              gap="sm"
+              style={[column, { paddingHorizontal: gutter, paddingVertical: space.md }]}
+            >
+              {footer}
+            </Column>
+          </View>
+        ) : null}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  column: { width: '100%', alignSelf: 'center' },
+  header: { minHeight: 64, paddingVertical: space.sm },
+  wideHeader: { minHeight: 88, paddingTop: space.xl, paddingBottom: space.lg },
+  back: { marginLeft: -space.md },
+  content: { gap: space.xl, paddingTop: space.xs },
+});

@@ -1,0 +1,89 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Text } from './Text';
+import { radius, space, touchTarget, useColors } from './theme';
+import { Touchable } from './Touchable';
+import { useIsWide } from './useIsWide';
+
+interface TabsProps<Value extends string> {
+  label: string;
+  tabs: readonly { value: Value; label: string; count?: number }[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export function Tabs<Value extends string>({
+  label,
+  tabs,
+  value,
+  onChange,
+}: TabsProps<Value>): ReactNode {
+  const colors = useColors();
+  const isWide = useIsWide();
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.scroller}
+      contentContainerStyle={styles.fill}
+    >
+      <View
+        role="tablist"
+        aria-label={label}
+        style={[styles.list, { borderColor: colors.hairline }]}
+      >
+        {tabs.map((tab) => {
+          const selected = tab.value === value;
+          const tone = selected ? 'primary' : 'muted';
+          return (
+            <Touchable
+              key={tab.value}
+              role="tab"
+              aria-selected={selected}
+              onPress={() => onChange(tab.value)}
+              style={[
+                styles.tab,
+                isWide ? styles.roomy : styles.fill,
+                { borderColor: selected ? colors.primary : 'transparent' },
+              ]}
+            >
+              <Text variant="label" tone={tone}>
+                {tab.label}
+              </Text>
+              {tab.count ? (
+                <View
+                  style={[
+                    styles.count,
+                    { backgroundColor: selected ? colors.primarySoft : colors.sunken },
+                  ]}
+                >
+                  <Text variant="caption" tone={tone} align="center">
+                    {tab.count}
+                  </Text>
+                </View>
+              ) : null}
+            </Touchable>
+          );
+        })}
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scroller: { flexGrow: 0, flexShrink: 0 },
+  fill: { flexGrow: 1 },
+  roomy: { paddingHorizontal: space.lg },
+  list: { flexGrow: 1, flexDirection: 'row', borderBottomWidth: 1 },
+  tab: {
+    minHeight: touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    paddingHorizontal: 6,
+    borderBottomWidth: 2,
+    marginBottom: -1,
+  },
+  count: { minWidth: 18, paddingHorizontal: 5, borderRadius: radius.pill },
+});

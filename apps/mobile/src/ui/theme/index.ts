@@ -1,0 +1,3 @@
+export * from './hues';
+export * from './theme';
+export * from './tokens';
