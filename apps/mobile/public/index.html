@@ -21,7 +21,7 @@
       #root {
         display: flex;
       }
-      :focus-visible {
+      :focus-visible:not(input, textarea) {
         outline: 2px solid #7b6ff0;
         outline-offset: -2px;
       }

@@ -89,8 +89,15 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
-  toast: { maxWidth: 480, flexDirection: 'row', alignItems: 'center', borderRadius: radius.md },
-  message: { paddingHorizontal: space.lg, paddingVertical: space.md },
+  toast: {
+    width: '100%',
+    maxWidth: 480,
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radius.md,
+  },
+  message: { flex: 1, paddingHorizontal: space.lg, paddingVertical: space.md },
   action: {
     minHeight: touchTarget,
     justifyContent: 'center',
