@@ -9,3 +9,7 @@ export function Navigator(): ReactNode {
 export function openTab(path: string): void {
   router.navigate(path);
 }
+
+export function tabLink(path: string, isCurrent: boolean): object {
+  return { href: path, 'aria-current': isCurrent ? 'page' : undefined };
+}

@@ -1,5 +1,4 @@
 import { appPaths } from '@seedha/api';
-import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,11 +19,10 @@ export function HeaderActions(): ReactNode {
   return (
     <Row gap="none" style={styles.actions}>
       <IconButton
-        role="link"
         icon={Bell}
         label={useBellLabel()}
         count={useMe().unreadNotifications}
-        onPress={() => router.push(appPaths.notifications)}
+        href={appPaths.notifications}
       />
       <Touchable href={appPaths.profile} aria-label={t('nav.profile')} style={styles.profile}>
         <WorkspaceAvatar size={34} />

@@ -1,11 +1,11 @@
 import { appPaths } from '@seedha/api';
-import { router, usePathname } from 'expo-router';
+import { usePathname } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { openTab } from '@/platform/navigation';
+import { tabLink } from '@/platform/navigation';
 import { useMe, useSide } from '@/session';
 import { isWithin } from '@/session/paths';
 import {
@@ -21,7 +21,6 @@ import {
   useColors,
 } from '@/ui';
 import { useBellLabel } from './HeaderActions';
-import { currentPage } from './TabBar';
 import { isUnderTab, tabs } from './tabs';
 import { WorkspaceAvatar, WorkspaceSwitcher } from './WorkspaceSwitcher';
 
@@ -31,7 +30,7 @@ interface RailItemProps {
   leading: ReactNode;
   isCurrent: boolean;
   count?: number;
-  onPress: () => void;
+  path: string;
 }
 
 function RailItem({
@@ -40,15 +39,13 @@ function RailItem({
   leading,
   isCurrent,
   count = 0,
-  onPress,
+  path,
 }: RailItemProps): ReactNode {
   const { primarySoft } = useColors();
   return (
     <Touchable
-      role="link"
       aria-label={accessibilityLabel ?? label}
-      {...currentPage(isCurrent)}
-      onPress={onPress}
+      {...tabLink(path, isCurrent)}
       style={[styles.item, isCurrent && { backgroundColor: primarySoft }]}
     >
       <View style={styles.leading}>{leading}</View>
@@ -99,7 +96,7 @@ export function SideRail(): ReactNode {
                 label={t(`nav.${tab.label}`)}
                 leading={<Icon icon={tab.icon} tone={isCurrent ? 'primary' : 'muted'} />}
                 isCurrent={isCurrent}
-                onPress={() => openTab(tab.path, appPaths.home)}
+                path={tab.path}
               />
             );
           })}
@@ -109,14 +106,14 @@ export function SideRail(): ReactNode {
             leading={<Icon icon={Bell} tone={atNotifications ? 'primary' : 'muted'} />}
             count={unreadNotifications}
             isCurrent={atNotifications}
-            onPress={() => router.navigate(appPaths.notifications)}
+            path={appPaths.notifications}
           />
         </Column>
         <RailItem
           label={t('nav.profile')}
           leading={<WorkspaceAvatar size={28} />}
           isCurrent={isWithin(path, appPaths.profile) || isWithin(path, appPaths.brandProfile)}
-          onPress={() => router.navigate(appPaths.profile)}
+          path={appPaths.profile}
         />
       </ScrollView>
     </View>

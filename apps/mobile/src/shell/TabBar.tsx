@@ -1,10 +1,9 @@
-import { appPaths } from '@seedha/api';
 import { usePathname } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { openTab } from '@/platform/navigation';
+import { tabLink } from '@/platform/navigation';
 import { useSide } from '@/session';
 import { Icon, radius, space, Text, Touchable, useColors } from '@/ui';
 import { tabs } from './tabs';
@@ -27,13 +26,7 @@ export function TabBar(): ReactNode {
         const isCurrent = tab.path === path;
         const tone = isCurrent ? 'primary' : 'muted';
         return (
-          <Touchable
-            key={tab.path}
-            role="link"
-            {...currentPage(isCurrent)}
-            onPress={() => isCurrent || openTab(tab.path, appPaths.home)}
-            style={styles.tab}
-          >
+          <Touchable key={tab.path} {...tabLink(tab.path, isCurrent)} style={styles.tab}>
             <View style={[styles.pill, isCurrent && { backgroundColor: colors.primarySoft }]}>
               <Icon icon={tab.icon} size={22} tone={tone} />
             </View>
@@ -45,14 +38,6 @@ export function TabBar(): ReactNode {
       })}
     </View>
   );
-}
-
-/** Marks the current page, as a browser and as a phone each understand it. */
-export function currentPage(isCurrent: boolean): object {
-  return {
-    'aria-current': isCurrent ? 'page' : undefined,
-    accessibilityState: { selected: isCurrent },
-  };
 }
 
 const styles = StyleSheet.create({

@@ -70,7 +70,7 @@ export function WorkspaceSwitcher(): ReactNode {
     setIsOpen(false);
     switchWorkspace(side === 'brand' ? id : null);
     // A tab can show any brand. Other screens are about one thing of the last brand's.
-    if (!tabs[side].some((tab) => tab.path === path)) openTab(appPaths.home, appPaths.home);
+    if (!tabs[side].some((tab) => tab.path === path)) openTab(appPaths.home);
   };
   const addBrand = (): void => {
     setIsOpen(false);

@@ -4,7 +4,7 @@ import { CountBadge } from './Badge';
 import { Icon, type IconType } from './Icon';
 import { Text } from './Text';
 import { radius, space, tintOf, touchTarget, useColors, type Colors, type Tint } from './theme';
-import { Touchable } from './Touchable';
+import { Touchable, type TouchableProps } from './Touchable';
 
 type Variant = 'primary' | 'secondary' | 'outline' | 'text' | 'danger';
 
@@ -83,32 +83,16 @@ export function Button({
   );
 }
 
-interface IconButtonProps {
+interface IconButtonProps extends Pick<TouchableProps, 'onPress' | 'href' | 'disabled'> {
   icon: IconType;
   label: string;
-  onPress: () => void;
   count?: number;
-  role?: 'button' | 'link';
-  disabled?: boolean;
 }
 
-export function IconButton({
-  icon,
-  label,
-  onPress,
-  count = 0,
-  role = 'button',
-  disabled,
-}: IconButtonProps): ReactNode {
+export function IconButton({ icon, label, count = 0, ...pressing }: IconButtonProps): ReactNode {
   return (
-    <Touchable
-      role={role}
-      aria-label={label}
-      onPress={() => onPress()}
-      disabled={disabled}
-      style={styles.iconButton}
-    >
-      <Icon icon={icon} size={22} tone={disabled ? 'muted' : 'ink'} />
+    <Touchable aria-label={label} {...pressing} style={styles.iconButton}>
+      <Icon icon={icon} size={22} tone={pressing.disabled ? 'muted' : 'ink'} />
       <View style={styles.count}>
         <CountBadge count={count} />
       </View>

@@ -5,7 +5,7 @@ import { Icon, type IconType } from './Icon';
 import { Text } from './Text';
 import { radius, space, touchTarget, useColors } from './theme';
 import { Touchable } from './Touchable';
-import { useGutter } from './useIsWide';
+import { useGutter, useIsWide } from './useIsWide';
 
 export interface Option<Value extends string> {
   value: Value;
@@ -56,7 +56,7 @@ interface GroupProps<Value extends string> {
   /** Names the group for screen readers. */
   label: string;
   options: readonly Option<Value>[];
-  /** One line that scrolls to the screen's edges, instead of wrapping. */
+  /** On a phone, one line that scrolls to the screen's edges, instead of wrapping. */
   scroll?: boolean;
 }
 
@@ -72,12 +72,14 @@ function Group({
   children: ReactNode;
 }): ReactNode {
   const gutter = useGutter();
+  // A mouse cannot swipe sideways.
+  const scrolls = !useIsWide() && scroll;
   const chips = (
-    <View role={role} aria-label={label} style={[styles.group, !scroll && { flexWrap: 'wrap' }]}>
+    <View role={role} aria-label={label} style={[styles.group, !scrolls && { flexWrap: 'wrap' }]}>
       {children}
     </View>
   );
-  if (!scroll) return chips;
+  if (!scrolls) return chips;
   return (
     <ScrollView
       horizontal

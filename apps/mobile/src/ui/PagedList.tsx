@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from './Button';
@@ -8,6 +8,7 @@ import { QueryState, SkeletonCards } from './States';
 import { space } from './theme';
 import { useGutter } from './useIsWide';
 import { useRefreshControl } from './useRefreshControl';
+import { useScrollMemory } from './useScrollMemory';
 
 /** The part of an infinite query that a list needs. */
 export interface PagedQuery<Item> {
@@ -48,6 +49,8 @@ export function PagedList<Item extends { id: string }>({
   const { t } = useTranslation();
   const gutter = useGutter();
   const refreshControl = useRefreshControl(query.refetch);
+  const list = useRef<FlashListRef<Item>>(null);
+  const { savedOffset, onScroll } = useScrollMemory();
   const inset = { paddingHorizontal: gap / 2 };
   const loadMore = (): void => {
     if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
@@ -55,6 +58,9 @@ export function PagedList<Item extends { id: string }>({
   return (
     <FlashList
       key={columns}
+      ref={list}
+      onScroll={onScroll}
+      onLoad={() => list.current?.scrollToOffset({ offset: savedOffset(), animated: false })}
       data={itemsOf(query)}
       numColumns={columns}
       keyExtractor={(item) => item.id}

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import { createContext, use, type ReactNode } from 'react';
+import { createContext, use, useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,6 +12,7 @@ import { Heading, Text } from './Text';
 import { contentWidth, space, useColors } from './theme';
 import { useGutter, useIsWide } from './useIsWide';
 import { useRefreshControl } from './useRefreshControl';
+import { useScrollMemory } from './useScrollMemory';
 
 /** What the shell adds to a screen: the bell and avatar, the brand switcher, and a tab bar under it. */
 export const ScreenChrome = createContext<{
@@ -58,6 +59,12 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const chrome = use(ScreenChrome);
   const refreshControl = useRefreshControl(onRefresh);
+  const scroller = useRef<ScrollView>(null);
+  const { savedOffset, onScroll } = useScrollMemory();
+  const restoreScroll = useEffectEvent(() =>
+    scroller.current?.scrollTo({ y: savedOffset(), animated: false }),
+  );
+  useEffect(() => restoreScroll(), []);
   usePageTitle(`${title} · ${t('productName')}`);
 
   const column = [styles.column, { maxWidth: contentWidth[width] + 2 * gutter }];
@@ -109,6 +116,9 @@ export function Screen({
         </Row>
         {scroll ? (
           <ScrollView
+            ref={scroller}
+            onScroll={onScroll}
+            scrollEventThrottle={100}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
             contentContainerStyle={[

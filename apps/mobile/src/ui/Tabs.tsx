@@ -12,6 +12,7 @@ interface TabsProps<Value extends string> {
   onChange: (value: Value) => void;
 }
 
+/** On a phone it scrolls to the screen's edges, so that a cut-off tab shows that there are more. */
 export function Tabs<Value extends string>({
   label,
   tabs,
@@ -24,8 +25,8 @@ export function Tabs<Value extends string>({
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
-      style={styles.scroller}
-      contentContainerStyle={styles.fill}
+      style={[styles.scroller, !isWide && { marginHorizontal: -space.lg }]}
+      contentContainerStyle={[styles.fill, !isWide && { paddingHorizontal: space.lg }]}
     >
       <View
         role="tablist"
@@ -73,7 +74,7 @@ export function Tabs<Value extends string>({
 const styles = StyleSheet.create({
   scroller: { flexGrow: 0, flexShrink: 0 },
   fill: { flexGrow: 1 },
-  roomy: { paddingHorizontal: space.lg },
+  roomy: { paddingHorizontal: space.md },
   list: { flexGrow: 1, flexDirection: 'row', borderBottomWidth: 1 },
   tab: {
     minHeight: touchTarget,

@@ -4,7 +4,7 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStore, useStore } from '@/lib/store';
 import { Text } from './Text';
-import { palettes, radius, space, touchTarget, useScheme } from './theme';
+import { inverseOf, radius, space, touchTarget, useScheme } from './theme';
 import { Touchable } from './Touchable';
 import { useIsWide } from './useIsWide';
 
@@ -42,7 +42,7 @@ export function ToastHost(): ReactNode {
   const isTop = useIsTopHost();
   const isWide = useIsWide();
   const insets = useSafeAreaInsets();
-  const inverse = palettes[useScheme() === 'dark' ? 'light' : 'dark'];
+  const inverse = inverseOf(useScheme());
 
   useEffect(() => {
     if (!toast) return;

@@ -1,6 +1,12 @@
 import { Link } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { useColors } from './theme';
 
@@ -16,6 +22,22 @@ export interface TouchableProps extends Omit<
   style?: StyleProp<ViewStyle>;
 }
 
+/** A browser presses only buttons with the space bar, and people expect it of these too. */
+function spaceBar({
+  role = 'button',
+  onPress,
+  disabled,
+}: Pick<TouchableProps, 'role' | 'onPress' | 'disabled'>): object {
+  if (Platform.OS !== 'web' || disabled || !['checkbox', 'radio', 'tab'].includes(role)) return {};
+  return {
+    onKeyDown: (event: KeyboardEvent): void => {
+      if (event.key !== ' ') return;
+      event.preventDefault();
+      onPress?.();
+    },
+  };
+}
+
 /** The base of everything that can be pressed: a role, a ripple and a hover. */
 export function Touchable({ href, children, style, ...rest }: TouchableProps): ReactNode {
   const { pressed } = useColors();
@@ -25,6 +47,7 @@ export function Touchable({ href, children, style, ...rest }: TouchableProps): R
       borderless
       rippleColor={pressed}
       style={StyleSheet.flatten(style)}
+      {...spaceBar(rest)}
       {...rest}
     >
       <>{children}</>

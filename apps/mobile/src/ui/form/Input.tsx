@@ -80,6 +80,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.md,
     fontFamily,
     fontSize: typeScale.body.fontSize,
+    outlineStyle: 'solid',
     outlineWidth: 0,
   },
   multiline: { minHeight: 104, lineHeight: typeScale.body.lineHeight, textAlignVertical: 'top' },

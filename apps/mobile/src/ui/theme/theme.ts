@@ -1,12 +1,6 @@
 import { Platform } from 'react-native';
-import {
-  configureFonts,
-  MD3DarkTheme,
-  MD3LightTheme,
-  useTheme,
-  type MD3Theme,
-} from 'react-native-paper';
-import { palettes, type Colors, type Scheme } from './tokens';
+import { configureFonts, useTheme, type MD3Theme } from 'react-native-paper';
+import { inverseOf, palettes, type Colors, type Scheme } from './tokens';
 
 export const fontFamily = Platform.select({
   web: 'system-ui, -apple-system, "Segoe UI", Roboto, "Noto Sans", "Noto Sans Devanagari", sans-serif',
@@ -14,14 +8,18 @@ export const fontFamily = Platform.select({
   default: 'sans-serif',
 });
 
-function toPaperTheme(base: MD3Theme, colors: Colors): MD3Theme {
+type PaperTheme = Pick<MD3Theme, 'dark' | 'fonts' | 'colors'>;
+
+// Built from nothing: importing Paper's own themes would bring the whole library into the bundle.
+function toPaperTheme(scheme: Scheme): PaperTheme {
+  const colors = palettes[scheme];
+  const inverse = inverseOf(scheme);
   const { surface } = colors;
   return {
-    ...base,
+    dark: scheme === 'dark',
     // Tracking breaks the line that joins Devanagari letters.
     fonts: configureFonts({ config: { fontFamily, letterSpacing: 0 } }),
     colors: {
-      ...base.colors,
       primary: colors.primary,
       onPrimary: colors.onPrimary,
       primaryContainer: colors.primarySoft,
@@ -43,6 +41,16 @@ function toPaperTheme(base: MD3Theme, colors: Colors): MD3Theme {
       onSurfaceVariant: colors.muted,
       outline: colors.outline,
       outlineVariant: colors.hairline,
+      onSecondary: surface,
+      onTertiary: surface,
+      onError: surface,
+      surfaceDisabled: colors.sunken,
+      onSurfaceDisabled: colors.outline,
+      inverseSurface: inverse.surface,
+      inverseOnSurface: inverse.ink,
+      inversePrimary: inverse.primary,
+      shadow: colors.scrim,
+      scrim: colors.scrim,
       backdrop: colors.scrim,
       elevation: {
         level0: 'transparent',
@@ -56,9 +64,9 @@ function toPaperTheme(base: MD3Theme, colors: Colors): MD3Theme {
   };
 }
 
-export const paperThemes: Record<Scheme, MD3Theme> = {
-  light: toPaperTheme(MD3LightTheme, palettes.light),
-  dark: toPaperTheme(MD3DarkTheme, palettes.dark),
+export const paperThemes: Record<Scheme, PaperTheme> = {
+  light: toPaperTheme('light'),
+  dark: toPaperTheme('dark'),
 };
 
 export function useScheme(): Scheme {

@@ -45,6 +45,8 @@ const dark: Colors = {
 export const palettes = { light, dark };
 export type Scheme = keyof typeof palettes;
 
+export const inverseOf = (scheme: Scheme): Colors => (scheme === 'dark' ? light : dark);
+
 /** The mark and the welcome art keep these colours in light and dark. */
 export const brandColors = {
   indigo: '#3B2FC9',
