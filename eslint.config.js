@@ -8,6 +8,7 @@ import { featureOrder } from './scripts/lint/feature-order.js';
 /** A server feature may import only those before it. */
 const SERVER_FEATURES = [
   'identity',
+  'files',
   'notifications',
   'creators',
   'brands',

@@ -35,6 +35,7 @@ export const errors = {
   already_decided: [409, 'This was already decided or replaced'],
 
   campaign_closed: [409, 'The campaign is closed'],
+  campaign_unpublished: [409, 'The campaign is still a draft'],
   campaign_published: [409, 'A published campaign cannot be deleted or change its type'],
   slots_below_deals: [409, 'Slots cannot drop below the deals already made'],
   deadline_passed: [409, 'The last day to apply has passed'],

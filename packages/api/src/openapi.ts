@@ -1,6 +1,10 @@
 import { inputProblems, product } from '@seedha/domain';
 import { z } from 'zod';
-import { createDocument, type ZodOpenApiOperationObject, type ZodOpenApiPathsObject } from 'zod-openapi';
+import {
+  createDocument,
+  type ZodOpenApiOperationObject,
+  type ZodOpenApiPathsObject,
+} from 'zod-openapi';
 import { API_PREFIX } from './app-paths';
 import { api, pathParameters, type Endpoint, type Endpoints } from './contract';
 import { errorCodes, type Problem } from './errors';
@@ -11,16 +15,26 @@ const problem: z.ZodType<Problem> = z
     status: z.int(),
     code: z.enum(errorCodes),
     requestId: z.string(),
-    fields: z.array(z.object({ field: z.string(), code: z.enum(inputProblems), limit: z.number().optional() })).optional(),
+    fields: z
+      .array(
+        z.object({ field: z.string(), code: z.enum(inputProblems), limit: z.number().optional() }),
+      )
+      .optional(),
     limit: z.number().optional(),
     triesLeft: z.int().optional(),
     retryAfterSeconds: z.int().optional(),
   })
   .meta({ id: 'Problem' });
 
-function operation(feature: string, operationId: string, endpoint: Endpoint): ZodOpenApiOperationObject {
+function operation(
+  feature: string,
+  operationId: string,
+  endpoint: Endpoint,
+): ZodOpenApiOperationObject {
   const { summary, access = 'user', query, body, reply } = endpoint;
-  const path = z.object(Object.fromEntries(pathParameters(endpoint).map((name) => [name, z.uuid()])));
+  const path = z.object(
+    Object.fromEntries(pathParameters(endpoint).map((name) => [name, z.uuid()])),
+  );
   return {
     operationId,
     summary,
@@ -32,7 +46,10 @@ function operation(feature: string, operationId: string, endpoint: Endpoint): Zo
       ...(reply
         ? { 200: { description: 'Done', content: { 'application/json': { schema: reply } } } }
         : { 204: { description: 'Done' } }),
-      default: { description: 'Refused', content: { 'application/problem+json': { schema: problem } } },
+      default: {
+        description: 'Refused',
+        content: { 'application/problem+json': { schema: problem } },
+      },
     },
   };
 }
@@ -41,7 +58,10 @@ export function openApiDocument(): ReturnType<typeof createDocument> {
   const paths: ZodOpenApiPathsObject = {};
   for (const [feature, endpoints] of Object.entries<Endpoints>(api)) {
     for (const [name, endpoint] of Object.entries(endpoints)) {
-      paths[endpoint.path] = { ...paths[endpoint.path], [endpoint.method]: operation(feature, name, endpoint) };
+      paths[endpoint.path] = {
+        ...paths[endpoint.path],
+        [endpoint.method]: operation(feature, name, endpoint),
+      };
     }
   }
   const bearer = { type: 'http', scheme: 'bearer', bearerFormat: 'JWT' } as const;

@@ -90,3 +90,12 @@ export function termsDiffer(before: CampaignTerms, after: CampaignTerms): boolea
     JSON.stringify([terms.budgetPaise, terms.barterItem, terms.deliverables, terms.daysToDeliver]);
   return essence(before) !== essence(after);
 }
+
+/** Why a waiting applicant cannot be accepted. Closing and the deadline stop only new applications. */
+export function acceptBlock(
+  campaign: Pick<Intake, 'slots' | 'slotsTaken'>,
+  offer: { agreed: boolean },
+): 'campaign_full' | 'offer_not_agreed' | null {
+  if (campaign.slotsTaken >= campaign.slots) return 'campaign_full';
+  return offer.agreed ? null : 'offer_not_agreed';
+}

@@ -16,3 +16,4 @@ export * from './money/gst';
 export * from './money/statuses';
 export * from './permissions';
 export * from './product';
+export * from './money/words';

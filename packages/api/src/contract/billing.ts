@@ -34,7 +34,9 @@ export const payment = z
     status: z.enum(paymentStatuses),
     method: z.enum(paymentMethods),
     amountPaise: paise,
-    refundPaise: paise.describe('The part that goes back, because its deals were paid some other way.'),
+    refundPaise: paise.describe(
+      'The part that goes back, because its deals were paid some other way.',
+    ),
     dealIds: z.array(uuid),
   })
   .meta({ id: 'Payment' });
@@ -44,7 +46,12 @@ export const payout = z
     id: uuid,
     amountPaise: paise,
     status: z.enum(payoutStatuses),
-    waitingFor: z.enum(['details', 'hold', 'bank']).nullable().describe('Why it has not arrived: missing or refused details, the 24 hours after changing them, or the bank.'),
+    waitingFor: z
+      .enum(['details', 'hold', 'bank'])
+      .nullable()
+      .describe(
+        'Why it has not arrived: missing or refused details, the 24 hours after changing them, or the bank.',
+      ),
     destination: z.string().nullable().describe('Masked.'),
     utr: z.string().nullable(),
     createdAt: instant,
@@ -58,7 +65,9 @@ export const earningsTotals = z.object({
 });
 
 const earnings = pageOf(
-  payout.extend({ dealId: uuid, campaignTitle: z.string(), brand: brandCard }).meta({ id: 'EarningsRow' }),
+  payout
+    .extend({ dealId: uuid, campaignTitle: z.string(), brand: brandCard })
+    .meta({ id: 'EarningsRow' }),
 )
   .extend({
     ...earningsTotals.shape,
@@ -90,13 +99,35 @@ export const billingApi = endpoints({
   startPayment: {
     method: 'post',
     path: '/payments',
-    summary: 'Pay for deals online. Asking again, also after a refusal, gives the same payment. Its page ends at `returnUrl`',
+    summary:
+      'Pay for deals online. Asking again, also after a refusal, gives the same payment. Its page ends at `returnUrl`',
     body: z.object({ dealIds: z.array(id).min(1).max(limits.bulkRows), returnTo }),
     reply: payment.extend({ checkoutUrl: z.url(), returnUrl: z.string() }),
   },
-  checkPayment: { method: 'post', path: '/payments/{paymentId}/check', summary: 'Ask the gateway how a payment stands, and settle it if it succeeded', reply: payment },
+  checkPayment: {
+    method: 'post',
+    path: '/payments/{paymentId}/check',
+    summary: 'Ask the gateway how a payment stands, and settle it if it succeeded',
+    reply: payment,
+  },
 
-  getEarnings: { method: 'get', path: '/me/earnings', summary: 'My totals, payout details and payouts, newest first', query: pageQuery, reply: earnings },
-  sendPayoutCode: { method: 'post', path: '/me/payout-details/code', summary: 'Send the code that replacing payout details takes', reply: codeSent },
-  savePayoutDetails: { method: 'put', path: '/me/payout-details', summary: 'Say where my money goes. Replacing details holds payouts for 24 hours', body: payoutDetailsRequest },
+  getEarnings: {
+    method: 'get',
+    path: '/me/earnings',
+    summary: 'My totals, payout details and payouts, newest first',
+    query: pageQuery,
+    reply: earnings,
+  },
+  sendPayoutCode: {
+    method: 'post',
+    path: '/me/payout-details/code',
+    summary: 'Send the code that replacing payout details takes',
+    reply: codeSent,
+  },
+  savePayoutDetails: {
+    method: 'put',
+    path: '/me/payout-details',
+    summary: 'Say where my money goes. Replacing details holds payouts for 24 hours',
+    body: payoutDetailsRequest,
+  },
 });

@@ -39,7 +39,11 @@ const brandProfile = workspace
     website: z.string(),
     category,
     billing: billing.nullable().describe('Null for an agency’s brand.'),
-    review: openReview.nullable().describe('What waits for a reviewer or was rejected. An approved brand keeps using its approved values meanwhile.'),
+    review: openReview
+      .nullable()
+      .describe(
+        'What waits for a reviewer or was rejected. An approved brand keeps using its approved values meanwhile.',
+      ),
   })
   .meta({ id: 'BrandProfile' });
 
@@ -58,12 +62,51 @@ const brandSubmission = z
   .meta({ id: 'BrandSubmission' });
 
 export const brandsApi = endpoints({
-  saveAgency: { method: 'put', path: '/me/agency', summary: 'Create or edit my agency', body: agencyRequest },
-  createBrand: { method: 'post', path: '/brands', summary: 'Add a brand and send it for review', body: brandRequest, reply: created },
-  getBrand: { method: 'get', path: '/brands/{brandId}', summary: 'A brand of mine', reply: brandProfile },
-  updateBrand: { method: 'put', path: '/brands/{brandId}', summary: 'Edit or resubmit a brand. A changed name, logo or GSTIN is reviewed again', body: brandRequest },
+  saveAgency: {
+    method: 'put',
+    path: '/me/agency',
+    summary: 'Create or edit my agency',
+    body: agencyRequest,
+  },
+  createBrand: {
+    method: 'post',
+    path: '/brands',
+    summary: 'Add a brand and send it for review',
+    body: brandRequest,
+    reply: created,
+  },
+  getBrand: {
+    method: 'get',
+    path: '/brands/{brandId}',
+    summary: 'A brand of mine',
+    reply: brandProfile,
+  },
+  updateBrand: {
+    method: 'put',
+    path: '/brands/{brandId}',
+    summary: 'Edit or resubmit a brand. A changed name, logo or GSTIN is reviewed again',
+    body: brandRequest,
+  },
 
-  listBrandSubmissions: { method: 'get', path: '/admin/brand-submissions', summary: 'Brands that wait for review, oldest first', access: 'admin', query: pageQuery, reply: pageOf(brandSubmission) },
-  approveBrand: { method: 'post', path: '/admin/brand-submissions/{submissionId}/approve', summary: 'Approve the submitted values', access: 'admin' },
-  rejectBrand: { method: 'post', path: '/admin/brand-submissions/{submissionId}/reject', summary: 'Reject them, with a reason that the brand sees', access: 'admin', body: reasonRequest },
+  listBrandSubmissions: {
+    method: 'get',
+    path: '/admin/brand-submissions',
+    summary: 'Brands that wait for review, oldest first',
+    access: 'admin',
+    query: pageQuery,
+    reply: pageOf(brandSubmission),
+  },
+  approveBrand: {
+    method: 'post',
+    path: '/admin/brand-submissions/{submissionId}/approve',
+    summary: 'Approve the submitted values',
+    access: 'admin',
+  },
+  rejectBrand: {
+    method: 'post',
+    path: '/admin/brand-submissions/{submissionId}/reject',
+    summary: 'Reject them, with a reason that the brand sees',
+    access: 'admin',
+    body: reasonRequest,
+  },
 });

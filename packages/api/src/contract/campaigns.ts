@@ -1,5 +1,10 @@
 import {
-  applicationStatuses, applyBlocks, campaignLanguages, campaignStatuses, campaignTypes, closedReasons,
+  applicationStatuses,
+  applyBlocks,
+  campaignLanguages,
+  campaignStatuses,
+  campaignTypes,
+  closedReasons,
 } from '@seedha/domain';
 import { z } from 'zod';
 import { applyRequest, campaignRequest } from '../requests/campaigns';
@@ -34,7 +39,10 @@ export const terms = z.object({
 });
 
 export const offer = terms
-  .extend({ version: z.int(), agreed: z.boolean().describe('False until the creator agrees to edited terms.') })
+  .extend({
+    version: z.int(),
+    agreed: z.boolean().describe('False until the creator agrees to edited terms.'),
+  })
   .meta({ id: 'Offer' });
 
 export const campaignCard = campaignSummary
@@ -66,13 +74,35 @@ export const campaignsApi = endpoints({
     method: 'get',
     path: '/campaigns',
     summary: 'Campaigns that take applications, newest first',
-    query: pageQuery.extend({ category: category.optional(), type: z.enum(campaignTypes).optional() }),
+    query: pageQuery.extend({
+      category: category.optional(),
+      type: z.enum(campaignTypes).optional(),
+    }),
     reply: pageOf(campaignCard),
   },
-  apply: { method: 'post', path: '/campaigns/{campaignId}/applications', summary: 'Apply, once', body: applyRequest, reply: created },
-  withdrawApplication: { method: 'post', path: '/applications/{applicationId}/withdraw', summary: 'Withdraw my application, for good' },
-  agreeToOffer: { method: 'post', path: '/applications/{applicationId}/agree', summary: 'Agree to edited terms', body: z.object({ version }) },
-  rejectApplication: { method: 'post', path: '/applications/{applicationId}/reject', summary: 'Turn an applicant down' },
+  apply: {
+    method: 'post',
+    path: '/campaigns/{campaignId}/applications',
+    summary: 'Apply, once',
+    body: applyRequest,
+    reply: created,
+  },
+  withdrawApplication: {
+    method: 'post',
+    path: '/applications/{applicationId}/withdraw',
+    summary: 'Withdraw my application, for good',
+  },
+  agreeToOffer: {
+    method: 'post',
+    path: '/applications/{applicationId}/agree',
+    summary: 'Agree to edited terms',
+    body: z.object({ version }),
+  },
+  rejectApplication: {
+    method: 'post',
+    path: '/applications/{applicationId}/reject',
+    summary: 'Turn an applicant down',
+  },
 
   listBrandCampaigns: {
     method: 'get',
@@ -81,10 +111,34 @@ export const campaignsApi = endpoints({
     query: pageQuery.extend({ status: z.enum(campaignStatuses).optional() }),
     reply: pageOf(brandCampaignRow),
   },
-  createCampaign: { method: 'post', path: '/brands/{brandId}/campaigns', summary: 'Save a new campaign as a draft', body: campaignRequest, reply: created },
-  getBrandCampaign: { method: 'get', path: '/campaigns/{campaignId}/editable', summary: 'A campaign as its brand sees it', reply: brandCampaign },
-  updateCampaign: { method: 'put', path: '/campaigns/{campaignId}', summary: 'Edit a campaign. Changed terms become a new offer to waiting applicants', body: campaignRequest },
-  publishCampaign: { method: 'post', path: '/campaigns/{campaignId}/publish', summary: 'Put a draft in the feed' },
-  closeCampaign: { method: 'post', path: '/campaigns/{campaignId}/close', summary: 'Stop taking applications. Waiting ones can still be answered' },
+  createCampaign: {
+    method: 'post',
+    path: '/brands/{brandId}/campaigns',
+    summary: 'Save a new campaign as a draft',
+    body: campaignRequest,
+    reply: created,
+  },
+  getBrandCampaign: {
+    method: 'get',
+    path: '/campaigns/{campaignId}/editable',
+    summary: 'A campaign as its brand sees it',
+    reply: brandCampaign,
+  },
+  updateCampaign: {
+    method: 'put',
+    path: '/campaigns/{campaignId}',
+    summary: 'Edit a campaign. Changed terms become a new offer to waiting applicants',
+    body: campaignRequest,
+  },
+  publishCampaign: {
+    method: 'post',
+    path: '/campaigns/{campaignId}/publish',
+    summary: 'Put a draft in the feed',
+  },
+  closeCampaign: {
+    method: 'post',
+    path: '/campaigns/{campaignId}/close',
+    summary: 'Stop taking applications. Waiting ones can still be answered',
+  },
   deleteCampaign: { method: 'delete', path: '/campaigns/{campaignId}', summary: 'Delete a draft' },
 });

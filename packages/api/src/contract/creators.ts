@@ -28,7 +28,12 @@ export const ownCreatorProfile = creatorCard
   .meta({ id: 'OwnCreatorProfile' });
 
 export const creatorsApi = endpoints({
-  saveCreatorProfile: { method: 'put', path: '/me/creator', summary: 'Create or edit my creator profile', body: creatorProfileRequest },
+  saveCreatorProfile: {
+    method: 'put',
+    path: '/me/creator',
+    summary: 'Create or edit my creator profile',
+    body: creatorProfileRequest,
+  },
   startInstagramLogin: {
     method: 'post',
     path: '/me/instagram/login',

@@ -7,7 +7,9 @@ export const media = z
   .object({
     id: uuid,
     kind: z.enum(['image', 'video']),
-    url: fileUrl.describe('Private files get an address that lasts 15 to 30 minutes, for this session only.'),
+    url: fileUrl.describe(
+      'Private files get an address that lasts 15 to 30 minutes, for this session only.',
+    ),
     previewUrl: fileUrl.nullable().describe('A small copy of an image.'),
     width: z.int().nullable(),
     height: z.int().nullable(),
@@ -18,7 +20,8 @@ export const filesApi = endpoints({
   finishUpload: {
     method: 'post',
     path: '/files',
-    summary: 'Check a finished tus upload (POST /uploads, with `purpose` metadata: logo or draft) and keep it as a file',
+    summary:
+      'Check a finished tus upload (POST /uploads, with `purpose` metadata: logo or draft) and keep it as a file',
     body: z.object({ uploadId: id.describe('The last part of the upload’s address.') }),
     reply: media,
   },

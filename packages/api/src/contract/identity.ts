@@ -1,6 +1,11 @@
 import { languages, userRoles } from '@seedha/domain';
 import { z } from 'zod';
-import { accountRequest, chooseRoleRequest, sendCodeRequest, verifyCodeRequest } from '../requests/identity';
+import {
+  accountRequest,
+  chooseRoleRequest,
+  sendCodeRequest,
+  verifyCodeRequest,
+} from '../requests/identity';
 import { instant, uuid } from './common';
 import { endpoints } from './endpoint';
 
@@ -23,14 +28,63 @@ export const account = z
   .meta({ id: 'Account' });
 
 export const identityApi = endpoints({
-  sendCode: { method: 'post', path: '/auth/code', summary: 'Send a sign-in code', access: 'public', body: sendCodeRequest, reply: codeSent },
-  verifyCode: { method: 'post', path: '/auth/verify', summary: 'Sign in, or sign up, with the code', access: 'public', body: verifyCodeRequest, reply: signedIn },
+  sendCode: {
+    method: 'post',
+    path: '/auth/code',
+    summary: 'Send a sign-in code',
+    access: 'public',
+    body: sendCodeRequest,
+    reply: codeSent,
+  },
+  verifyCode: {
+    method: 'post',
+    path: '/auth/verify',
+    summary: 'Sign in, or sign up, with the code',
+    access: 'public',
+    body: verifyCodeRequest,
+    reply: signedIn,
+  },
   signOut: { method: 'post', path: '/auth/sign-out', summary: 'End this session' },
-  chooseRole: { method: 'put', path: '/me/role', summary: 'Choose a role, once, and give consent', body: chooseRoleRequest },
-  updateAccount: { method: 'patch', path: '/me', summary: 'Change my name or language', body: accountRequest },
+  chooseRole: {
+    method: 'put',
+    path: '/me/role',
+    summary: 'Choose a role, once, and give consent',
+    body: chooseRoleRequest,
+  },
+  updateAccount: {
+    method: 'patch',
+    path: '/me',
+    summary: 'Change my name or language',
+    body: accountRequest,
+  },
 
-  sendAdminCode: { method: 'post', path: '/admin/auth/code', summary: 'Send a sign-in code, if the number is an admin’s', access: 'public', body: sendCodeRequest, reply: codeSent },
-  verifyAdminCode: { method: 'post', path: '/admin/auth/verify', summary: 'Sign in to the console', access: 'public', body: verifyCodeRequest, reply: signedIn },
-  signOutAdmin: { method: 'post', path: '/admin/auth/sign-out', summary: 'End this console session', access: 'admin' },
-  getAdmin: { method: 'get', path: '/admin/me', summary: 'The signed-in admin', access: 'admin', reply: z.object({ id: uuid, phone: z.string() }) },
+  sendAdminCode: {
+    method: 'post',
+    path: '/admin/auth/code',
+    summary: 'Send a sign-in code, if the number is an admin’s',
+    access: 'public',
+    body: sendCodeRequest,
+    reply: codeSent,
+  },
+  verifyAdminCode: {
+    method: 'post',
+    path: '/admin/auth/verify',
+    summary: 'Sign in to the console',
+    access: 'public',
+    body: verifyCodeRequest,
+    reply: signedIn,
+  },
+  signOutAdmin: {
+    method: 'post',
+    path: '/admin/auth/sign-out',
+    summary: 'End this console session',
+    access: 'admin',
+  },
+  getAdmin: {
+    method: 'get',
+    path: '/admin/me',
+    summary: 'The signed-in admin',
+    access: 'admin',
+    reply: z.object({ id: uuid, phone: z.string() }),
+  },
 });

@@ -10,14 +10,30 @@ const notification = z
     title: z.string().describe('In the account’s language.'),
     body: z.string(),
     targetPath: z.string().describe('The screen that it opens.'),
-    brandId: uuid.nullable().describe('The workspace that the screen belongs to, for a brand’s team.'),
+    brandId: uuid
+      .nullable()
+      .describe('The workspace that the screen belongs to, for a brand’s team.'),
     createdAt: instant,
     readAt: instant.nullable(),
   })
   .meta({ id: 'Notification' });
 
 export const notificationsApi = endpoints({
-  listNotifications: { method: 'get', path: '/notifications', summary: 'My notifications, newest first', query: pageQuery, reply: pageOf(notification) },
-  readNotification: { method: 'post', path: '/notifications/{notificationId}/read', summary: 'Mark one as read' },
-  readAllNotifications: { method: 'post', path: '/notifications/read-all', summary: 'Mark all as read' },
+  listNotifications: {
+    method: 'get',
+    path: '/notifications',
+    summary: 'My notifications, newest first',
+    query: pageQuery,
+    reply: pageOf(notification),
+  },
+  readNotification: {
+    method: 'post',
+    path: '/notifications/{notificationId}/read',
+    summary: 'Mark one as read',
+  },
+  readAllNotifications: {
+    method: 'post',
+    path: '/notifications/read-all',
+    summary: 'Mark all as read',
+  },
 });

@@ -1,4 +1,11 @@
-import { accountNumberInput, codeInput, holderNameInput, ifscInput, orBlank, upiInput } from '@seedha/domain';
+import {
+  accountNumberInput,
+  codeInput,
+  holderNameInput,
+  ifscInput,
+  orBlank,
+  upiInput,
+} from '@seedha/domain';
 import { z } from 'zod';
 
 const holder = {
@@ -8,5 +15,10 @@ const holder = {
 
 export const payoutDetailsRequest = z.discriminatedUnion('method', [
   z.object({ method: z.literal('upi'), upiId: upiInput, ...holder }),
-  z.object({ method: z.literal('bank'), accountNumber: accountNumberInput, ifsc: ifscInput, ...holder }),
+  z.object({
+    method: z.literal('bank'),
+    accountNumber: accountNumberInput,
+    ifsc: ifscInput,
+    ...holder,
+  }),
 ]);

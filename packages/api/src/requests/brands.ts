@@ -1,5 +1,14 @@
 import {
-  categories, gstinInput, limits, lineInput, linkInput, orBlank, problem, stateCodes, stateOfGstin, textInput,
+  categories,
+  gstinInput,
+  limits,
+  lineInput,
+  linkInput,
+  orBlank,
+  problem,
+  stateCodes,
+  stateOfGstin,
+  textInput,
 } from '@seedha/domain';
 import { z } from 'zod';
 import { id, name, requestKey } from './common';
@@ -20,7 +29,9 @@ export const brandRequest = z
     website: linkInput,
     gstin: orBlank(gstinInput),
     category: z.enum(categories),
-    billing: billing.optional().describe("Needed for a direct brand. An agency's own details apply to its brands."),
+    billing: billing
+      .optional()
+      .describe("Needed for a direct brand. An agency's own details apply to its brands."),
     requestKey,
   })
   .refine((brand) => agree(brand.gstin, brand.billing?.state), {
@@ -30,4 +41,7 @@ export const brandRequest = z
 
 export const agencyRequest = billing
   .extend({ gstin: orBlank(gstinInput) })
-  .refine((agency) => agree(agency.gstin, agency.state), problem('state_differs_from_gstin', 'state'));
+  .refine(
+    (agency) => agree(agency.gstin, agency.state),
+    problem('state_differs_from_gstin', 'state'),
+  );

@@ -1,5 +1,14 @@
 import {
-  campaignLanguages, campaignTypes, categories, cityInput, countInput, dealAmountInput, limits, lineInput, orBlank, textInput,
+  campaignLanguages,
+  campaignTypes,
+  categories,
+  cityInput,
+  countInput,
+  dealAmountInput,
+  limits,
+  lineInput,
+  orBlank,
+  textInput,
 } from '@seedha/domain';
 import { z } from 'zod';
 import { optionalNote, requestKey, version } from './common';
@@ -27,6 +36,10 @@ export const campaignRequest = z.object({
 
 export const applyRequest = z.object({
   note: optionalNote,
-  quote: orBlank(dealAmountInput).describe('Rupees, as typed. Needed for an open budget, and otherwise not used.'),
-  termsVersion: version.optional().describe('The terms that the creator saw. Refused if they have changed.'),
+  quote: orBlank(dealAmountInput).describe(
+    'Rupees, as typed. Needed for an open budget, and otherwise not used.',
+  ),
+  termsVersion: version
+    .optional()
+    .describe('The terms that the creator saw. Refused if they have changed.'),
 });

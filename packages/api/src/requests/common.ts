@@ -11,6 +11,13 @@ export const name = lineInput(limits.nameChars);
 export const reason = textInput(limits.noteChars).min(1);
 export const optionalNote = orBlank(textInput(limits.noteChars));
 
-export function setOf<const T extends string>(values: readonly T[], max: number): z.ZodType<T[], T[]> {
-  return z.array(z.enum(values)).overwrite((chosen) => [...new Set(chosen)]).min(1).max(max);
+export function setOf<const T extends string>(
+  values: readonly T[],
+  max: number,
+): z.ZodType<T[], T[]> {
+  return z
+    .array(z.enum(values))
+    .overwrite((chosen) => [...new Set(chosen)])
+    .min(1)
+    .max(max);
 }

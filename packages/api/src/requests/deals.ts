@@ -9,7 +9,10 @@ export const draftRequest = z
     caption: textInput(limits.captionChars).default(''),
     requestKey,
   })
-  .refine((draft) => draft.fileIds.length + draft.links.length > 0, problem('file_or_link_required', 'fileIds'));
+  .refine(
+    (draft) => draft.fileIds.length + draft.links.length > 0,
+    problem('file_or_link_required', 'fileIds'),
+  );
 
 export const changesRequest = z.object({ version, comment: reason });
 

@@ -13,6 +13,13 @@ export const verifyCodeRequest = z.object({
 
 const agreed = z.boolean().refine((ticked) => ticked, problem('must_agree'));
 
-export const chooseRoleRequest = z.object({ role: z.enum(userRoles), consent: agreed, adult: agreed });
+export const chooseRoleRequest = z.object({
+  role: z.enum(userRoles),
+  consent: agreed,
+  adult: agreed,
+});
 
-export const accountRequest = z.object({ name: name.optional(), language: z.enum(languages).optional() });
+export const accountRequest = z.object({
+  name: name.optional(),
+  language: z.enum(languages).optional(),
+});

@@ -39,6 +39,7 @@ export const errors = {
     brand_limit_reached: 'This account can’t add more brands.',
     already_decided: 'This was already decided.',
     campaign_closed: 'This campaign is closed.',
+    campaign_unpublished: 'This campaign is still a draft.',
     campaign_published: 'A published campaign can’t be deleted or change its type.',
     slots_below_deals: 'Slots can’t be fewer than the creators you have accepted.',
     deadline_passed: 'The last day to apply has passed.',

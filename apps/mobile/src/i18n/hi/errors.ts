@@ -38,6 +38,7 @@ export const errors: Translation<typeof english> = {
     brand_limit_reached: 'इस अकाउंट में और ब्रांड नहीं जुड़ सकते।',
     already_decided: 'इस पर फ़ैसला हो चुका है।',
     campaign_closed: 'यह कैंपेन बंद हो चुका है।',
+    campaign_unpublished: 'यह कैंपेन अभी ड्राफ़्ट है।',
     campaign_published: 'पब्लिश हुआ कैंपेन न हट सकता है, न उसका प्रकार बदल सकता है।',
     slots_below_deals: 'स्लॉट, चुने जा चुके क्रिएटर से कम नहीं हो सकते।',
     deadline_passed: 'अप्लाई करने की आखिरी तारीख निकल चुकी है।',

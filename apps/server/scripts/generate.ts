@@ -1,0 +1,30 @@
+import { fileURLToPath } from 'node:url';
+import { generate, PostgresDialect } from 'kysely-codegen';
+import { startPglite } from '../src/platform/database/embedded';
+import { migrate } from '../src/platform/database/migrate';
+
+const connection = await startPglite();
+await migrate(connection.db);
+await generate({
+  db: connection.db.withoutPlugins(),
+  dialect: new PostgresDialect({ dateParser: 'string' }),
+  outFile: fileURLToPath(new URL('../src/platform/database/generated/tables.ts', import.meta.url)),
+  camelCase: true,
+  typeMapping: { int8: 'number', timestamptz: 'Date' },
+  customImports: {
+    Category: '@seedha/domain',
+    Language: '@seedha/domain',
+    StateCode: '@seedha/domain',
+  },
+  overrides: {
+    columns: {
+      'brands.category': 'Category',
+      'campaigns.category': 'Category',
+      'creators.languages': 'Language[]',
+      'invoices.place_of_supply': 'StateCode',
+      'notifications.facts': 'object',
+      'organisations.state': 'StateCode',
+    },
+  },
+});
+await connection.close();

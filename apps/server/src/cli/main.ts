@@ -1,0 +1,33 @@
+import { product } from '@seedha/domain';
+import { Command } from 'commander';
+import { OperatorError } from '../platform/operator-error';
+
+// Commands load on demand, so that `--help` need not wait for the whole server.
+const program = new Command('seedha').description(
+  `${product.name}: direct deals between Indian creators and brands. Settings come from the environment.`,
+);
+
+program
+  .command('local')
+  .description('run the whole product on this machine, with stand-ins for outside services')
+  .option('--empty', 'leave a new database without sample data')
+  .action(async (options: { empty?: boolean }) => (await import('./local')).runLocal(options));
+
+program
+  .command('migrate')
+  .description("bring the database's schema up to date")
+  .action(async () => (await import('./operator-tasks')).runMigrations());
+
+program
+  .command('admin')
+  .description("manage who may use the reviewers' console")
+  .command('add <phone>')
+  .description('make a mobile number an admin')
+  .action(async (phone: string) => (await import('./operator-tasks')).runAdminAdd(phone));
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  console.error(error instanceof OperatorError ? error.message : error);
+  process.exitCode = 1;
+}

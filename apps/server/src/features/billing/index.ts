@@ -1,0 +1,12 @@
+export { BillingModule } from './billing.module';
+export { invoiceOfDeal, invoicePage } from './invoices/invoice-lists';
+export { Invoicing } from './invoices/invoicing.service';
+export {
+  PaymentGateway,
+  type OrderRequest,
+  type OrderStatus,
+  type PayoutDestination,
+  type PayoutState,
+} from './payment-gateway';
+export { paymentOfDeal } from './payments/payment-summary';
+export { Earnings } from './payouts/earnings.service';

@@ -1,0 +1,44 @@
+import type { Schemas } from '@seedha/api';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import { query, type Db, type Tables } from '../../../platform';
+
+type Summary = Schemas['Payment'];
+
+function summaries(db: Db): SelectQueryBuilder<Tables, 'payments', Summary> {
+  return db
+    .selectFrom('payments')
+    .select(['id', 'status', 'method', 'amountPaise'])
+    .select([
+      sql<
+        string[]
+      >`array(select deal_id::text from allocations where payment_id = payments.id order by deal_id)`.as(
+        'dealIds',
+      ),
+      sql<number>`(select coalesce(sum(refunded_paise), 0)::bigint from receipts where payment_id = payments.id)`.as(
+        'refundPaise',
+      ),
+    ]);
+}
+
+const summaryById = query((db, { id }: { id: string }) => summaries(db).where('id', '=', id));
+
+export function paymentSummary(db: Db, id: string): Promise<Summary> {
+  return summaryById.one(db, { id });
+}
+
+const latestByDeal = query((db, { dealId }: { dealId: string }) =>
+  summaries(db)
+    .where(
+      'id',
+      'in',
+      db.selectFrom('allocations').select('paymentId').where('dealId', '=', dealId),
+    )
+    .orderBy(sql`status = 'succeeded'`, 'desc')
+    .orderBy('id', 'desc')
+    .limit(1),
+);
+
+/** The one that paid the deal, or else the latest try. */
+export async function paymentOfDeal(db: Db, dealId: string): Promise<Summary | null> {
+  return (await latestByDeal.first(db, { dealId })) ?? null;
+}

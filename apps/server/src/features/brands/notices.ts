@@ -1,0 +1,29 @@
+import { appPaths } from '@seedha/api';
+import { defineNotice } from '../notifications';
+
+export const brandApproved = defineNotice<{ brand: string }>({
+  kind: 'brand_approved',
+  topic: 'account',
+  targetPath: () => appPaths.brandCampaigns,
+  en: ({ brand }) => ({ title: `${brand} is approved`, body: 'You can publish campaigns now.' }),
+  hi: ({ brand }) => ({ title: `${brand} को मंज़ूरी मिल गई`, body: 'अब आप कैंपेन पब्लिश कर सकते हैं।' }),
+});
+
+export const brandChangeApproved = defineNotice<{ brand: string }>({
+  kind: 'brand_change_approved',
+  topic: 'account',
+  targetPath: () => appPaths.brandProfile,
+  en: ({ brand }) => ({
+    title: 'Your changes are approved',
+    body: `${brand} now uses the new details.`,
+  }),
+  hi: ({ brand }) => ({ title: 'आपके बदलाव मंज़ूर हो गए', body: `${brand} पर अब नई जानकारी दिखेगी।` }),
+});
+
+export const brandRejected = defineNotice<{ brand: string; reason: string }>({
+  kind: 'brand_rejected',
+  topic: 'account',
+  targetPath: () => appPaths.brandProfile,
+  en: ({ brand, reason }) => ({ title: `${brand} needs a correction`, body: reason }),
+  hi: ({ brand, reason }) => ({ title: `${brand} की जानकारी में सुधार चाहिए`, body: reason }),
+});

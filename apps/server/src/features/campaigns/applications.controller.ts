@@ -1,0 +1,38 @@
+import { Controller } from '@nestjs/common';
+import { api } from '@seedha/api/contract';
+import { Handles, type Call, type Reply } from '../../platform';
+import { Applications } from './applications.service';
+import { Applying } from './applying.service';
+
+const { apply, withdrawApplication, agreeToOffer, rejectApplication } = api.campaigns;
+
+@Controller()
+export class ApplicationsController {
+  constructor(
+    private readonly applying: Applying,
+    private readonly applications: Applications,
+  ) {}
+
+  @Handles(apply)
+  apply({ caller, params, body }: Call<typeof apply>): Reply<typeof apply> {
+    return this.applying.apply(caller.id, params.campaignId, body);
+  }
+
+  @Handles(withdrawApplication)
+  withdraw({
+    caller,
+    params,
+  }: Call<typeof withdrawApplication>): Reply<typeof withdrawApplication> {
+    return this.applications.withdraw(caller.id, params.applicationId);
+  }
+
+  @Handles(agreeToOffer)
+  agree({ caller, params, body }: Call<typeof agreeToOffer>): Reply<typeof agreeToOffer> {
+    return this.applications.agree(caller.id, params.applicationId, body.version);
+  }
+
+  @Handles(rejectApplication)
+  reject({ caller, params }: Call<typeof rejectApplication>): Reply<typeof rejectApplication> {
+    return this.applications.reject(caller.id, params.applicationId);
+  }
+}

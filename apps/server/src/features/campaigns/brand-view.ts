@@ -1,0 +1,78 @@
+import type { Schemas } from '@seedha/api';
+import { closedReason, roleAllows, type CampaignStatus, type IstDay } from '@seedha/domain';
+import {
+  found,
+  pagedBy,
+  query,
+  toPage,
+  type Db,
+  type Page,
+  type PageRequest,
+  type Row,
+} from '../../platform';
+import { requireBrandAccess, requireRole, roleOn } from '../brands';
+
+const movesByStatus: Record<CampaignStatus, Schemas['BrandCampaign']['moves']> = {
+  draft: ['edit', 'publish', 'delete'],
+  live: ['edit', 'close'],
+  closed: [],
+};
+
+export function brandCampaignRowOf(
+  campaign: Row<'campaigns'>,
+  today: IstDay,
+): Schemas['BrandCampaignRow'] {
+  return {
+    ...campaign,
+    closedReason: campaign.status === 'draft' ? null : closedReason(campaign, today),
+  };
+}
+
+const campaignForMember = query(
+  (db, { campaignId, userId }: { campaignId: string; userId: string }) =>
+    db
+      .selectFrom('campaigns')
+      .selectAll()
+      .select((eb) => roleOn(eb.ref('campaigns.brandId'), userId).as('role'))
+      .where('id', '=', campaignId),
+);
+
+export async function brandCampaignOf(
+  db: Db,
+  userId: string,
+  campaignId: string,
+  today: IstDay,
+): Promise<Schemas['BrandCampaign'] & { mayDecide: boolean }> {
+  const campaign = found(await campaignForMember.first(db, { campaignId, userId }));
+  const role = requireRole(campaign.role, 'view');
+  return {
+    ...brandCampaignRowOf(campaign, today),
+    brief: campaign.brief,
+    moves: roleAllows(role, 'manageCampaigns') ? movesByStatus[campaign.status] : [],
+    mayDecide: roleAllows(role, 'manageDeals'),
+  };
+}
+
+type ListRequest = PageRequest & { brandId: string; status?: CampaignStatus };
+
+const campaignsOfBrand = query(
+  (db, { brandId, status, ...page }: ListRequest) =>
+    db
+      .selectFrom('campaigns')
+      .selectAll()
+      .where((eb) => eb.and({ brandId, status }))
+      .$call(pagedBy('id', page)),
+  ['status'],
+);
+
+export async function listBrandCampaigns(
+  db: Db,
+  userId: string,
+  request: ListRequest,
+  today: IstDay,
+): Promise<Page<Schemas['BrandCampaignRow']>> {
+  await requireBrandAccess(db, userId, request.brandId, 'view');
+  return toPage(await campaignsOfBrand.all(db, request), request, (row) =>
+    brandCampaignRowOf(row, today),
+  );
+}

@@ -1,0 +1,73 @@
+import type { Schemas } from '@seedha/api';
+import {
+  applyBlock,
+  type Applicant,
+  type ApplicationStatus,
+  type IstDay,
+  type MemberRole,
+} from '@seedha/domain';
+import type { SelectQueryBuilder } from 'kysely';
+import type { Db, Tables } from '../../platform';
+import { brandCardColumns, brandCardOf, roleOn, type BrandCardRow } from '../brands';
+
+const summaryColumns = [
+  'campaigns.id',
+  'campaigns.status',
+  'campaigns.listingId',
+  'campaigns.title',
+  'campaigns.category',
+  'campaigns.type',
+  'campaigns.budgetPaise',
+  'campaigns.barterItem',
+  'campaigns.deliverables',
+  'campaigns.minFollowers',
+  'campaigns.city',
+  'campaigns.language',
+  'campaigns.deadline',
+  'campaigns.daysToDeliver',
+  'campaigns.slots',
+  'campaigns.slotsTaken',
+  'campaigns.termsVersion',
+] as const;
+
+export interface CampaignCardRow
+  extends Omit<Schemas['CampaignCard'], 'brand' | 'applyBlock'>, BrandCardRow {
+  status: Schemas['BrandCampaignRow']['status'];
+  listingId: string | null;
+  applicationStatus: ApplicationStatus | null;
+  role: MemberRole | null;
+}
+
+/** Campaigns as one creator sees them. `campaignCardOf` makes the card. */
+export function campaignCards(
+  db: Db,
+  creatorId: string,
+): SelectQueryBuilder<Tables, 'campaigns' | 'brands', CampaignCardRow> {
+  return db
+    .selectFrom('campaigns')
+    .innerJoin('brands', 'brands.id', 'campaigns.brandId')
+    .select([...summaryColumns, ...brandCardColumns])
+    .select((eb) => [
+      eb
+        .selectFrom('applications')
+        .select('applications.status')
+        .whereRef('campaignId', '=', 'campaigns.id')
+        .where('creatorId', '=', creatorId)
+        .as('applicationStatus'),
+      roleOn(eb.ref('brands.id'), creatorId).as('role'),
+    ]);
+}
+
+export function campaignCardOf(
+  row: CampaignCardRow,
+  { verification, followers }: Pick<Applicant, 'verification' | 'followers'>,
+  today: IstDay,
+): Schemas['CampaignCard'] {
+  const applicant = {
+    verification,
+    followers,
+    hasApplied: row.applicationStatus !== null,
+    belongsToBrand: row.role !== null,
+  };
+  return { ...row, brand: brandCardOf(row), applyBlock: applyBlock(row, applicant, today) };
+}

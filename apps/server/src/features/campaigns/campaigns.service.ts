@@ -1,0 +1,133 @@
+import { Injectable } from '@nestjs/common';
+import type { api } from '@seedha/api/contract';
+import { publishingGaps, termsDiffer, type CampaignTerms, type IstDay } from '@seedha/domain';
+import { AppError, Clock, Database, fieldError, newId, type Call, type Tx } from '../../platform';
+import { requireApprovedBrand, requireBrandAccess, requireRole } from '../brands';
+import { Notifier } from '../notifications';
+import { lockCampaign, type LockedCampaign } from './campaign-lock';
+import { termsChanged } from './notices';
+import { renewOffers } from './offers';
+
+type CampaignInput = Call<typeof api.campaigns.createCampaign>['body'];
+type Columns = Omit<CampaignInput, 'budget' | 'requestKey'> & CampaignTerms;
+
+/** A form may still hold what was typed for another type of campaign. That is dropped. */
+function columnsOf({ budget, barterItem, requestKey, ...input }: CampaignInput): Columns {
+  return {
+    ...input,
+    budgetPaise: input.type === 'paid' ? budget : null,
+    barterItem: input.type === 'barter' ? barterItem : null,
+  };
+}
+
+function requireComplete(campaign: CampaignTerms & { brief: string }): void {
+  const fields = publishingGaps(campaign);
+  if (fields.length > 0) throw new AppError('invalid_input', { fields });
+}
+
+@Injectable()
+export class Campaigns {
+  constructor(
+    private readonly db: Database,
+    private readonly clock: Clock,
+    private readonly notifier: Notifier,
+  ) {}
+
+  async create(userId: string, brandId: string, input: CampaignInput): Promise<{ id: string }> {
+    await requireBrandAccess(this.db, userId, brandId, 'manageCampaigns');
+    const { requestKey } = input;
+    return this.db
+      .insertInto('campaigns')
+      .values({
+        id: newId(),
+        brandId,
+        requestKey,
+        ...columnsOf(input),
+        createdAt: this.clock.now(),
+      })
+      .onConflict((row) => row.columns(['brandId', 'requestKey']).doUpdateSet({ brandId }))
+      .returning('id')
+      .executeTakeFirstOrThrow();
+  }
+
+  update(userId: string, campaignId: string, input: CampaignInput): Promise<void> {
+    const edited = columnsOf(input);
+    return this.manage(userId, campaignId, async (tx, campaign) => {
+      if (campaign.status === 'closed') throw new AppError('campaign_closed');
+      if (campaign.status === 'live') this.requireFitToStayLive(campaign, edited);
+
+      const hasNewTerms = campaign.status === 'live' && termsDiffer(campaign, edited);
+      const termsVersion = campaign.termsVersion + Number(hasNewTerms);
+      await tx
+        .updateTable('campaigns')
+        .set({ ...edited, termsVersion })
+        .where('id', '=', campaignId)
+        .execute();
+      if (!hasNewTerms) return;
+
+      const userIds = await renewOffers(tx, campaignId, edited, this.clock.now());
+      await this.notifier.tell(tx, { userIds }, termsChanged, {
+        campaignId,
+        campaign: edited.title,
+        brand: campaign.brandName,
+      });
+    });
+  }
+
+  publish(userId: string, campaignId: string): Promise<void> {
+    return this.manage(userId, campaignId, async (tx, campaign) => {
+      if (campaign.status === 'live') return;
+      if (campaign.status === 'closed') throw new AppError('campaign_closed');
+      await requireApprovedBrand(tx, campaign.brandId);
+      requireComplete(campaign);
+      this.requireNotPast(campaign.deadline);
+      await tx
+        .updateTable('campaigns')
+        .set({ status: 'live', listingId: newId() })
+        .where('id', '=', campaignId)
+        .execute();
+    });
+  }
+
+  close(userId: string, campaignId: string): Promise<void> {
+    return this.manage(userId, campaignId, async (tx, campaign) => {
+      if (campaign.status === 'draft') throw new AppError('campaign_unpublished');
+      await tx
+        .updateTable('campaigns')
+        .set({ status: 'closed' })
+        .where('id', '=', campaignId)
+        .execute();
+    });
+  }
+
+  delete(userId: string, campaignId: string): Promise<void> {
+    return this.manage(userId, campaignId, async (tx, campaign) => {
+      if (campaign.status !== 'draft') throw new AppError('campaign_published');
+      await tx.deleteFrom('campaigns').where('id', '=', campaignId).execute();
+    });
+  }
+
+  private manage(
+    userId: string,
+    campaignId: string,
+    change: (tx: Tx, campaign: LockedCampaign) => Promise<void>,
+  ): Promise<void> {
+    return this.db.inTransaction(async (tx) => {
+      const campaign = await lockCampaign(tx, campaignId, userId);
+      requireRole(campaign.role, 'manageCampaigns');
+      await change(tx, campaign);
+    });
+  }
+
+  private requireFitToStayLive(campaign: LockedCampaign, edited: Columns): void {
+    if (edited.type !== campaign.type) throw new AppError('campaign_published');
+    if (edited.slots < campaign.slotsTaken)
+      throw new AppError('slots_below_deals', { limit: campaign.slotsTaken });
+    if (edited.deadline !== campaign.deadline) this.requireNotPast(edited.deadline);
+    requireComplete(edited);
+  }
+
+  private requireNotPast(deadline: IstDay): void {
+    if (deadline < this.clock.today()) throw fieldError('deadline', 'date_past');
+  }
+}

@@ -1,0 +1,7 @@
+export { Applications } from './applications.service';
+export { brandCampaignOf, brandCampaignRowOf } from './brand-view';
+export { campaignCardOf, campaignCards } from './campaign-card';
+export { freeSlot, lockCampaign } from './campaign-lock';
+export { CampaignsModule } from './campaigns.module';
+export { Feed } from './feed.service';
+export { offerColumns, offerOf, type OfferRow } from './offers';

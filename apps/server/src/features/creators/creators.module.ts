@@ -1,0 +1,16 @@
+import { Module } from '@nestjs/common';
+import { FilesModule } from '../files';
+import { IdentityModule } from '../identity';
+import { NotificationsModule } from '../notifications';
+import { CreatorsController } from './creators.controller';
+import { Creators } from './creators.service';
+import { InstagramLinks } from './instagram-links.service';
+import { InstagramLogin } from './instagram-login.service';
+
+@Module({
+  imports: [IdentityModule, FilesModule, NotificationsModule],
+  controllers: [CreatorsController],
+  providers: [Creators, InstagramLinks, InstagramLogin],
+  exports: [Creators],
+})
+export class CreatorsModule {}

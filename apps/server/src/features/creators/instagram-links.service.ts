@@ -1,0 +1,189 @@
+import { Injectable } from '@nestjs/common';
+import { DAY_MS, engagementPercent, HOUR_MS, later } from '@seedha/domain';
+import {
+  AppError,
+  Clock,
+  Database,
+  isUniqueViolation,
+  Jobs,
+  Secrets,
+  type Job,
+  type Row,
+  type Tx,
+} from '../../platform';
+import { Files } from '../files';
+import { Notifier } from '../notifications';
+import {
+  InstagramRefusal,
+  InstagramSource,
+  isProfessional,
+  type InstagramAccount,
+  type InstagramGrant,
+} from './instagram-source';
+import { instagramStale } from './notices';
+
+const REFRESH_EVERY_MS = 7 * DAY_MS;
+const REFRESHES_PER_SWEEP = 500;
+const SEAL = 'instagram token';
+
+type Link = Pick<Row<'instagramLinks'>, 'creatorId' | 'sealedToken'>;
+
+/** Keeps each creator's verification and figures in step with their Instagram account. */
+@Injectable()
+export class InstagramLinks {
+  private readonly refreshing: Job<{ creatorId: string }>;
+
+  constructor(
+    private readonly db: Database,
+    private readonly clock: Clock,
+    private readonly secrets: Secrets,
+    private readonly source: InstagramSource,
+    private readonly files: Files,
+    private readonly notifier: Notifier,
+    jobs: Jobs,
+  ) {
+    // No retries: a refresh that fails comes due again within the hour.
+    this.refreshing = jobs.define(
+      'instagram.refresh',
+      ({ creatorId }: { creatorId: string }) => this.refresh(creatorId),
+      { retryLimit: 0 },
+    );
+    jobs.every('minute', 'instagram.sweep', () => this.queueDueRefreshes());
+  }
+
+  async link(creatorId: string, grant: InstagramGrant): Promise<void> {
+    const avatarId = await this.storePicture(creatorId, grant.account);
+    const link = {
+      instagramId: grant.account.id,
+      linkedAt: this.clock.now(),
+      ...this.tokenColumns(grant),
+    };
+    await this.db
+      .inTransaction(async (tx) => {
+        await tx
+          .insertInto('instagramLinks')
+          .values({ creatorId, ...link })
+          .onConflict((row) => row.column('creatorId').doUpdateSet(link))
+          .execute();
+        await this.recordFigures(tx, creatorId, grant.account, avatarId);
+      })
+      .catch((error: unknown) => {
+        throw isUniqueViolation(error) ? new AppError('instagram_already_linked') : error;
+      });
+  }
+
+  private queueDueRefreshes(): Promise<void> {
+    const now = this.clock.now();
+    return this.db.inTransaction(async (tx) => {
+      const due = tx
+        .selectFrom('instagramLinks')
+        .select('creatorId')
+        .where('refreshDueAt', '<=', now)
+        .orderBy('refreshDueAt')
+        .limit(REFRESHES_PER_SWEEP)
+        .forUpdate()
+        .skipLocked();
+      const leased = await tx
+        .updateTable('instagramLinks')
+        .set({ refreshDueAt: later(now, HOUR_MS) })
+        .where('creatorId', 'in', due)
+        .returning('creatorId')
+        .execute();
+      await this.refreshing.enqueue(tx, leased);
+    });
+  }
+
+  /** Only Instagram's own no makes a creator stale. An outage or a rate limit just fails the job. */
+  private async refresh(creatorId: string): Promise<void> {
+    const link = await this.db
+      .selectFrom('instagramLinks')
+      .select(['creatorId', 'sealedToken'])
+      .where('creatorId', '=', creatorId)
+      .executeTakeFirstOrThrow();
+    const grant = await this.source
+      .refresh(this.secrets.unseal(SEAL, link.sealedToken))
+      .catch((error: unknown) => {
+        if (error instanceof InstagramRefusal) return undefined;
+        throw error;
+      });
+    if (!grant || !isProfessional(grant.account)) return this.markStale(link);
+
+    const avatarId = await this.storePicture(creatorId, grant.account);
+    await this.db.inTransaction(async (tx) => {
+      if (await this.updateUnlessRelinked(tx, link, this.tokenColumns(grant)))
+        await this.recordFigures(tx, creatorId, grant.account, avatarId);
+    });
+  }
+
+  private markStale(link: Link): Promise<void> {
+    return this.db.inTransaction(async (tx) => {
+      if (!(await this.updateUnlessRelinked(tx, link, { refreshDueAt: null }))) return;
+      await tx
+        .updateTable('creators')
+        .set({ verification: 'stale' })
+        .where('id', '=', link.creatorId)
+        .execute();
+      await this.notifier.tell(tx, { userIds: [link.creatorId] }, instagramStale, {});
+    });
+  }
+
+  /** The creator may have reconnected while Instagram was being asked, and then that login counts. */
+  private async updateUnlessRelinked(
+    tx: Tx,
+    link: Link,
+    changes: Partial<Row<'instagramLinks'>>,
+  ): Promise<boolean> {
+    const { numUpdatedRows } = await tx
+      .updateTable('instagramLinks')
+      .set(changes)
+      .where((eb) => eb.and(link))
+      .where('refreshDueAt', 'is not', null)
+      .executeTakeFirst();
+    return numUpdatedRows > 0;
+  }
+
+  private tokenColumns({ token, tokenExpiresAt }: InstagramGrant): {
+    sealedToken: string;
+    refreshDueAt: Date;
+  } {
+    const nextWeek = later(this.clock.now(), REFRESH_EVERY_MS);
+    return {
+      sealedToken: this.secrets.seal(SEAL, token),
+      refreshDueAt: tokenExpiresAt < nextWeek ? tokenExpiresAt : nextWeek,
+    };
+  }
+
+  private async storePicture(
+    ownerId: string,
+    { picture }: InstagramAccount,
+  ): Promise<string | null> {
+    return picture && (await this.files.addImage(picture, { ownerId, purpose: 'avatar' })).id;
+  }
+
+  private async recordFigures(
+    tx: Tx,
+    creatorId: string,
+    account: InstagramAccount,
+    avatarId: string | null,
+  ): Promise<void> {
+    const before = await tx
+      .selectFrom('creators')
+      .select('avatarId')
+      .where('id', '=', creatorId)
+      .executeTakeFirstOrThrow();
+    if (before.avatarId) await this.files.release(tx, [before.avatarId]);
+    if (avatarId) await this.files.keep(tx, [avatarId], { ownerId: creatorId, purpose: 'avatar' });
+    await tx
+      .updateTable('creators')
+      .set({
+        verification: 'verified',
+        username: account.username,
+        followers: account.followersCount,
+        engagementPercent: engagementPercent(account.posts, account.followersCount),
+        avatarId,
+        refreshedAt: this.clock.now(),
+      })
+      .where('id', '=', creatorId)
+      .execute();
+  }
+}

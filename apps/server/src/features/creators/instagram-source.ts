@@ -1,0 +1,32 @@
+import type { PostCounts } from '@seedha/domain';
+
+export interface InstagramAccount {
+  id: string;
+  username: string;
+  /** As Instagram spells it, in any case: `BUSINESS`, `MEDIA_CREATOR`, `PERSONAL`. */
+  accountType: string;
+  followersCount: number;
+  picture: Buffer | null;
+  /** Newest first. */
+  posts: PostCounts[];
+}
+
+export interface InstagramGrant {
+  token: string;
+  tokenExpiresAt: Date;
+  account: InstagramAccount;
+}
+
+/** Instagram refused the code or token. Any other failure, such as a rate limit, is worth a retry. */
+export class InstagramRefusal extends Error {}
+
+export abstract class InstagramSource {
+  /** The page sends the person to `redirectUri` with `state`, and with `code` or `error`. */
+  abstract loginUrl(login: { redirectUri: string; state: string }): string;
+  abstract exchange(login: { redirectUri: string; code: string }): Promise<InstagramGrant>;
+  abstract refresh(token: string): Promise<InstagramGrant>;
+}
+
+export function isProfessional(account: InstagramAccount): boolean {
+  return ['business', 'media_creator'].includes(account.accountType.toLowerCase());
+}

@@ -1,0 +1,48 @@
+import { Controller } from '@nestjs/common';
+import { api } from '@seedha/api/contract';
+import { Handles, type Call, type Reply } from '../../platform';
+import { Deals } from './deals.service';
+import { Drafts } from './drafts.service';
+
+const { acceptApplication, submitDraft, requestChanges, approveDraft, cancelDeal } = api.deals;
+
+@Controller()
+export class DealsController {
+  constructor(
+    private readonly deals: Deals,
+    private readonly drafts: Drafts,
+  ) {}
+
+  @Handles(acceptApplication)
+  accept({
+    caller,
+    params,
+    body,
+  }: Call<typeof acceptApplication>): Reply<typeof acceptApplication> {
+    return this.deals.accept(caller.id, params.applicationId, body.version);
+  }
+
+  @Handles(submitDraft)
+  submitDraft({ caller, params, body }: Call<typeof submitDraft>): Reply<typeof submitDraft> {
+    return this.drafts.submit(caller.id, params.dealId, body);
+  }
+
+  @Handles(requestChanges)
+  requestChanges({
+    caller,
+    params,
+    body,
+  }: Call<typeof requestChanges>): Reply<typeof requestChanges> {
+    return this.drafts.requestChanges(caller.id, params.dealId, body.version, body.comment);
+  }
+
+  @Handles(approveDraft)
+  approve({ caller, params, body }: Call<typeof approveDraft>): Reply<typeof approveDraft> {
+    return this.drafts.approve(caller.id, params.dealId, body.version);
+  }
+
+  @Handles(cancelDeal)
+  cancel({ caller, params, body }: Call<typeof cancelDeal>): Reply<typeof cancelDeal> {
+    return this.deals.cancel(caller.id, params.dealId, body.reason);
+  }
+}

@@ -1,0 +1,137 @@
+import { Injectable } from '@nestjs/common';
+import type { api } from '@seedha/api/contract';
+import { roleAllows, type Side } from '@seedha/domain';
+import { AppError, Clock, Database, fieldError, query, type Call, type Tx } from '../../platform';
+import { roleOn, teamOf } from '../brands';
+import { FileLinks, Files } from '../files';
+import { Notifier } from '../notifications';
+import { DealLifecycle, factsOf, type Deal } from './lifecycle.service';
+import { changesRequested, draftApproved, draftSubmitted } from './notices';
+
+type DraftInput = Call<typeof api.deals.submitDraft>['body'];
+
+const rolesOnFile = query((db, { fileId, userId }: { fileId: string; userId: string }) =>
+  db
+    .selectFrom('draftFiles')
+    .innerJoin('deals', 'deals.id', 'draftFiles.dealId')
+    .select((eb) => roleOn(eb.ref('deals.brandId'), userId).as('role'))
+    .where('fileId', '=', fileId),
+);
+
+@Injectable()
+export class Drafts {
+  constructor(
+    private readonly db: Database,
+    private readonly clock: Clock,
+    private readonly files: Files,
+    private readonly lifecycle: DealLifecycle,
+    private readonly notifier: Notifier,
+    links: FileLinks,
+  ) {
+    links.allow('draft', async (userId, fileId) => {
+      const roles = await rolesOnFile.all(db, { fileId, userId });
+      return roles.some(({ role }) => role && roleAllows(role, 'view'));
+    });
+  }
+
+  submit(
+    userId: string,
+    dealId: string,
+    { fileIds, ...draft }: DraftInput,
+  ): Promise<{ version: number }> {
+    return this.actAs('creator', userId, dealId, async (tx, deal) => {
+      const { requestKey } = draft;
+      const repeated =
+        requestKey &&
+        (await tx
+          .selectFrom('drafts')
+          .select('version')
+          .where((eb) => eb.and({ dealId, requestKey }))
+          .executeTakeFirst());
+      if (repeated) return repeated;
+
+      const { draftVersion: version } = await this.lifecycle.move(tx, deal, 'submitDraft', {
+        actor: 'creator',
+        userId,
+      });
+      await tx
+        .insertInto('drafts')
+        .values({ dealId, version, ...draft, createdAt: this.clock.now() })
+        .execute();
+      if (fileIds.length > 0) {
+        if (!(await this.files.keep(tx, fileIds, { ownerId: userId, purpose: 'draft' })))
+          throw fieldError('fileIds', 'invalid');
+        await tx
+          .insertInto('draftFiles')
+          .values(
+            [...new Set(fileIds)].map((fileId, position) => ({
+              dealId,
+              version,
+              position,
+              fileId,
+            })),
+          )
+          .execute();
+      }
+      await this.notifier.tell(
+        tx,
+        await teamOf(tx, deal.brandId, 'manageDeals'),
+        draftSubmitted,
+        factsOf(deal),
+      );
+      return { version };
+    });
+  }
+
+  requestChanges(userId: string, dealId: string, version: number, note: string): Promise<void> {
+    return this.actAs('brand', userId, dealId, async (tx, deal) => {
+      const draft = await tx
+        .selectFrom('drafts')
+        .select('feedback')
+        .where((eb) => eb.and({ dealId, version }))
+        .executeTakeFirst();
+      if (draft?.feedback === note) return;
+      requireLatest(deal, version);
+
+      await this.lifecycle.move(tx, deal, 'requestChanges', { actor: 'brand', userId, note });
+      await tx
+        .updateTable('drafts')
+        .set({ feedback: note })
+        .where((eb) => eb.and({ dealId, version }))
+        .execute();
+      await this.notifier.tell(tx, { userIds: [deal.creatorId] }, changesRequested, {
+        ...factsOf(deal),
+        note,
+      });
+    });
+  }
+
+  approve(userId: string, dealId: string, version: number): Promise<void> {
+    return this.actAs('brand', userId, dealId, async (tx, deal) => {
+      requireLatest(deal, version);
+      if (deal.status === 'approved' || deal.status === 'paid') return;
+      await this.notifier.tell(tx, { userIds: [deal.creatorId] }, draftApproved, factsOf(deal));
+      // Last, because it takes the invoice counter, which every approval waits for.
+      await this.lifecycle.move(tx, deal, 'approve', { actor: 'brand', userId });
+    });
+  }
+
+  private actAs<T>(
+    wanted: Side,
+    userId: string,
+    dealId: string,
+    act: (tx: Tx, deal: Deal) => Promise<T>,
+  ): Promise<T> {
+    return this.db.inTransaction(async (tx) => {
+      const { deal, side } = await this.lifecycle.lockFor(tx, userId, dealId);
+      if (side !== wanted) throw new AppError('role_forbidden');
+      return act(tx, deal);
+    });
+  }
+}
+
+/** A verdict names the draft that the brand saw. */
+function requireLatest(deal: Deal, version: number): void {
+  if (version !== deal.draftVersion)
+    throw new AppError(version < deal.draftVersion ? 'draft_outdated' : 'deal_moved_on');
+}

@@ -1,0 +1,15 @@
+import { Module } from '@nestjs/common';
+import { IdentityModule } from '../identity';
+import { DownloadsController } from './downloads.controller';
+import { FileLinks } from './file-links.service';
+import { Files } from './files.service';
+import { UploadsController } from './uploads.controller';
+import { Uploads } from './uploads.service';
+
+@Module({
+  imports: [IdentityModule],
+  controllers: [UploadsController, DownloadsController],
+  providers: [Files, FileLinks, Uploads],
+  exports: [Files, FileLinks],
+})
+export class FilesModule {}

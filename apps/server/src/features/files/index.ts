@@ -1,0 +1,3 @@
+export { FileLinks, publicFileUrl, type MediaFile } from './file-links.service';
+export { FilesModule } from './files.module';
+export { Files } from './files.service';

@@ -1,0 +1,81 @@
+import { All, Controller, Post, Req, Res } from '@nestjs/common';
+import { UPLOADS_PATH } from '@seedha/api';
+import { api } from '@seedha/api/contract';
+import { Server as TusServer } from '@tus/server';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import {
+  AppError,
+  found,
+  Handles,
+  newId,
+  parseIds,
+  Storage,
+  toProblem,
+  type Call,
+  type Reply,
+} from '../../platform';
+import { FileLinks } from './file-links.service';
+import { Uploads } from './uploads.service';
+
+const { finishUpload } = api.files;
+
+/** tus hands its hooks a request of its own making, which leads back to ours only through Node's. */
+interface TusRequest {
+  runtime?: { node?: { req: object } };
+}
+
+@Controller()
+export class UploadsController {
+  private readonly tus: TusServer;
+  private readonly requests = new WeakMap<object, FastifyRequest>();
+
+  constructor(
+    private readonly uploads: Uploads,
+    private readonly links: FileLinks,
+    storage: Storage,
+  ) {
+    const ours = (request: TusRequest): FastifyRequest =>
+      found(this.requests.get(found(request.runtime?.node).req));
+    this.tus = new TusServer({
+      path: UPLOADS_PATH,
+      datastore: storage.uploads,
+      relativeLocation: true,
+      allowedOrigins: (): boolean => false,
+      namingFunction: newId,
+      onUploadCreate: async (request, upload): Promise<{ metadata: Record<string, string> }> => ({
+        metadata: await uploads.admit(ours(request).caller.id, upload),
+      }),
+      onResponseError: (request, error): { status_code: number; body: string } | undefined => {
+        if ('status_code' in error) return undefined;
+        const problem = toProblem(error, ours(request));
+        return { status_code: problem.status, body: JSON.stringify(problem) };
+      },
+    });
+  }
+
+  @Post(UPLOADS_PATH)
+  create(@Req() request: FastifyRequest, @Res() response: FastifyReply): Promise<void> {
+    return this.handOver(request, response);
+  }
+
+  @All(`${UPLOADS_PATH}/:uploadId`)
+  async resume(@Req() request: FastifyRequest, @Res() response: FastifyReply): Promise<void> {
+    // A GET would serve bytes that nobody has checked.
+    if (!['HEAD', 'PATCH', 'DELETE'].includes(request.method)) throw new AppError('not_found');
+    found(
+      await this.uploads.findOwn(request.caller.id, parseIds<'uploadId'>(request.params).uploadId),
+    );
+    await this.handOver(request, response);
+  }
+
+  @Handles(finishUpload)
+  async finish({ caller, body }: Call<typeof finishUpload>): Reply<typeof finishUpload> {
+    return this.links.mediaOf(await this.uploads.finish(caller.id, body.uploadId), caller);
+  }
+
+  private async handOver(request: FastifyRequest, response: FastifyReply): Promise<void> {
+    this.requests.set(request.raw, request);
+    response.hijack();
+    await this.tus.handle(request.raw, response.raw);
+  }
+}

@@ -1,0 +1,16 @@
+import { Module } from '@nestjs/common';
+import { APP_GUARD } from '@nestjs/core';
+import { AccountController } from './account.controller';
+import { Admins } from './admins.service';
+import { Codes } from './codes.service';
+import { Sessions } from './sessions.service';
+import { SignInController } from './sign-in.controller';
+import { SignInGuard } from './sign-in.guard';
+import { Users } from './users.service';
+
+@Module({
+  controllers: [SignInController, AccountController],
+  providers: [Admins, Codes, Sessions, Users, { provide: APP_GUARD, useClass: SignInGuard }],
+  exports: [Admins, Codes, Sessions, Users],
+})
+export class IdentityModule {}

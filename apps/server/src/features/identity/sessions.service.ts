@@ -1,0 +1,78 @@
+import { Injectable } from '@nestjs/common';
+import { DAY_MS, HOUR_MS, later } from '@seedha/domain';
+import { createSigner, createVerifier } from 'fast-jwt';
+import { Clock, Database, Jobs, newId, query, Secrets, type Caller, type Tx } from '../../platform';
+
+export type Audience = 'user' | 'admin';
+
+export const sessionLifetimeMs: Record<Audience, number> = {
+  user: 180 * DAY_MS,
+  admin: 12 * HOUR_MS,
+};
+
+interface Claims {
+  sub: string;
+  sid: string;
+  aud: Audience;
+}
+
+const liveSession = query((db, { id, now }: { id: string; now: Date }) =>
+  db.selectFrom('sessions').select('userId').where('id', '=', id).where('expiresAt', '>', now),
+);
+
+/** A token only names a session. Its row decides whether it still holds, so ending it takes effect at once. */
+@Injectable()
+export class Sessions {
+  private readonly sign: (claims: Claims) => string;
+  private readonly verify: (token: string) => Claims;
+
+  constructor(
+    private readonly db: Database,
+    private readonly clock: Clock,
+    secrets: Secrets,
+    jobs: Jobs,
+  ) {
+    const key = secrets.key('session token');
+    this.sign = createSigner({ key, algorithm: 'HS256' });
+    this.verify = createVerifier({ key, algorithms: ['HS256'], cache: 10_000 });
+    jobs.every('hour', 'sessions.sweep', () =>
+      db.deleteFrom('sessions').where('expiresAt', '<=', clock.now()).execute(),
+    );
+  }
+
+  /** Gives the new session's token. */
+  async start(tx: Tx, audience: Audience, accountId: string): Promise<string> {
+    const id = newId();
+    const owner = audience === 'user' ? { userId: accountId } : { adminId: accountId };
+    const expiresAt = later(this.clock.now(), sessionLifetimeMs[audience]);
+    await tx
+      .insertInto('sessions')
+      .values({ id, ...owner, expiresAt })
+      .execute();
+    return this.sign({ sub: accountId, sid: id, aud: audience });
+  }
+
+  async end(sessionId: string): Promise<void> {
+    await this.db.deleteFrom('sessions').where('id', '=', sessionId).execute();
+  }
+
+  async callerOf(token: string, audience: Audience): Promise<Caller | undefined> {
+    const claims = this.read(token);
+    if (claims?.aud !== audience) return undefined;
+    const session = await liveSession.first(this.db, { id: claims.sid, now: this.clock.now() });
+    return session && { id: claims.sub, sessionId: claims.sid };
+  }
+
+  async userOf(sessionId: string): Promise<string | undefined> {
+    const session = await liveSession.first(this.db, { id: sessionId, now: this.clock.now() });
+    return session?.userId ?? undefined;
+  }
+
+  private read(token: string): Claims | undefined {
+    try {
+      return this.verify(token);
+    } catch {
+      return undefined;
+    }
+  }
+}

@@ -1,0 +1,32 @@
+import type { Schemas } from '@seedha/api';
+import type { Language } from '@seedha/domain';
+
+export interface Wording {
+  title: string;
+  body: string;
+}
+
+/** One kind of notification. Rows keep only its facts, so it reads in whatever language the reader now uses. */
+export interface Notice<Facts> extends Record<Language, (facts: Facts) => Wording> {
+  kind: string;
+  topic: Schemas['Notification']['topic'];
+  targetPath: (facts: Facts) => string;
+}
+
+const noticesByKind = new Map<string, Notice<never>>();
+
+/** Each feature defines its own notices, in its `notices.ts`. */
+export function defineNotice<Facts extends object = object>(notice: Notice<Facts>): Notice<Facts> {
+  noticesByKind.set(notice.kind, notice);
+  return notice;
+}
+
+export function wordNotice(row: {
+  kind: string;
+  facts: object;
+  language: Language;
+}): Wording & Pick<Notice<never>, 'topic'> {
+  const notice = noticesByKind.get(row.kind);
+  if (!notice) throw new Error(`No notice is defined for ${row.kind}`);
+  return { topic: notice.topic, ...notice[row.language](row.facts as never) };
+}

@@ -1,0 +1,86 @@
+import { Injectable } from '@nestjs/common';
+import type { api } from '@seedha/api/contract';
+import { acceptBlock, type ApplicationStatus } from '@seedha/domain';
+import {
+  Clock,
+  Database,
+  found,
+  pagedBy,
+  query,
+  toPage,
+  type PageRequest,
+  type Reply,
+} from '../../platform';
+import { brandCampaignOf, campaignCardOf, campaignCards, offerOf } from '../campaigns';
+import { creatorCardColumns, creatorCardOf, Creators } from '../creators';
+import { applications } from './applications';
+
+interface CreatorAndCampaign {
+  creatorId: string;
+  campaignId: string;
+}
+
+const publishedCampaign = query((db, { creatorId, campaignId }: CreatorAndCampaign) =>
+  campaignCards(db, creatorId)
+    .select(['brief', 'brands.website as brandWebsite'])
+    .where('campaigns.id', '=', campaignId)
+    .where('campaigns.status', '!=', 'draft'),
+);
+
+const ownApplication = query((db, { creatorId, campaignId }: CreatorAndCampaign) =>
+  applications(db)
+    .where('applications.creatorId', '=', creatorId)
+    .where('applications.campaignId', '=', campaignId),
+);
+
+type ApplicantsRequest = PageRequest & { campaignId: string; status?: ApplicationStatus };
+
+const applicantsOf = query(
+  (db, { campaignId, status, ...page }: ApplicantsRequest) =>
+    applications(db)
+      .innerJoin('creators', 'creators.id', 'applications.creatorId')
+      .select(creatorCardColumns)
+      .where((eb) =>
+        eb.and({ 'applications.campaignId': campaignId, 'applications.status': status }),
+      )
+      .$call(pagedBy('applications.id', page)),
+  ['status'],
+);
+
+@Injectable()
+export class CampaignScreens {
+  constructor(
+    private readonly db: Database,
+    private readonly clock: Clock,
+    private readonly creators: Creators,
+  ) {}
+
+  async forCreator(key: CreatorAndCampaign): Reply<typeof api.overview.getCampaign> {
+    const [creator, row, application] = await Promise.all([
+      this.creators.require(this.db, key.creatorId),
+      publishedCampaign.first(this.db, key),
+      ownApplication.first(this.db, key),
+    ]);
+    const campaign = found(row);
+    return {
+      ...campaign,
+      ...campaignCardOf(campaign, creator, this.clock.today()),
+      application: application ? { ...application, offer: offerOf(application) } : null,
+    };
+  }
+
+  async inbox(
+    userId: string,
+    request: ApplicantsRequest,
+  ): Reply<typeof api.overview.listApplicants> {
+    const campaign = await brandCampaignOf(this.db, userId, request.campaignId, this.clock.today());
+    const page = toPage(await applicantsOf.all(this.db, request), request, (row) => {
+      const offer = offerOf(row);
+      const isWaiting = row.status === 'applied';
+      const block = isWaiting ? acceptBlock(campaign, offer) : null;
+      const moves = isWaiting && campaign.mayDecide ? (['accept', 'reject'] as const) : [];
+      return { ...row, offer, creator: creatorCardOf(row), acceptBlock: block, moves: [...moves] };
+    });
+    return { ...page, campaign };
+  }
+}

@@ -1,0 +1,2 @@
+export { OverviewModule } from './overview.module';
+export { PublicConfig } from './public-config';

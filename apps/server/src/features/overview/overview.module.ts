@@ -1,0 +1,28 @@
+import { Module } from '@nestjs/common';
+import { BillingModule } from '../billing';
+import { BrandsModule } from '../brands';
+import { CampaignsModule } from '../campaigns';
+import { CreatorsModule } from '../creators';
+import { FilesModule } from '../files';
+import { IdentityModule } from '../identity';
+import { NotificationsModule } from '../notifications';
+import { CampaignScreens } from './campaign-screens.service';
+import { Dashboards } from './dashboards.service';
+import { DealScreen } from './deal-screen.service';
+import { HomeController } from './home.controller';
+import { WorkController } from './work.controller';
+
+@Module({
+  imports: [
+    IdentityModule,
+    FilesModule,
+    NotificationsModule,
+    CreatorsModule,
+    BrandsModule,
+    CampaignsModule,
+    BillingModule,
+  ],
+  controllers: [HomeController, WorkController],
+  providers: [CampaignScreens, Dashboards, DealScreen],
+})
+export class OverviewModule {}

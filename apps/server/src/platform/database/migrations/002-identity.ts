@@ -1,0 +1,52 @@
+export const identity = /* sql */ `
+create type user_role as enum ('creator', 'brand', 'agency');
+create type ui_language as enum ('en', 'hi');
+create type code_purpose as enum ('sign_in', 'admin_sign_in', 'payout_details');
+
+create table users (
+  id uuid primary key,
+  phone text not null unique,
+  name text,
+  role user_role,
+  language ui_language not null,
+  consented_at timestamptz,
+  created_at timestamptz not null,
+  check ((role is null) = (consented_at is null))
+);
+
+create table admins (
+  id uuid primary key,
+  phone text not null unique,
+  created_at timestamptz not null
+);
+
+create table sessions (
+  id uuid primary key,
+  user_id uuid references users,
+  admin_id uuid references admins,
+  expires_at timestamptz not null,
+  check (num_nonnulls(user_id, admin_id) = 1)
+);
+create index on sessions (user_id);
+create index on sessions (expires_at);
+
+create table codes (
+  phone text not null,
+  purpose code_purpose not null,
+  sealed_code text not null,
+  tries integer not null,
+  sent_at timestamptz not null,
+  expires_at timestamptz not null,
+  primary key (phone, purpose)
+);
+
+create table admin_log (
+  id uuid primary key,
+  admin_id uuid not null references admins,
+  action text not null,
+  subject_id uuid not null,
+  reason text,
+  at timestamptz not null
+);
+create trigger append_only before update or delete on admin_log execute function refuse_change();
+`;

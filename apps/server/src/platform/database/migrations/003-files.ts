@@ -1,0 +1,17 @@
+export const files = /* sql */ `
+create type file_purpose as enum ('logo', 'avatar', 'draft', 'invoice');
+
+create table files (
+  id uuid primary key,
+  owner_id uuid references users,
+  purpose file_purpose not null,
+  content_type text not null,
+  bytes bigint not null,
+  preview_bytes integer,
+  width integer,
+  height integer,
+  download_name text,
+  unused_since timestamptz
+);
+create index on files (unused_since) where unused_since is not null;
+`;

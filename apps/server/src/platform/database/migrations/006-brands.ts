@@ -1,0 +1,56 @@
+export const brands = /* sql */ `
+create type organisation_type as enum ('brand', 'agency');
+create type review_status as enum ('pending', 'approved', 'rejected');
+create type member_role as enum ('owner', 'manager', 'viewer', 'finance');
+create type membership_status as enum ('invited', 'active', 'revoked');
+
+create table organisations (
+  id uuid primary key,
+  type organisation_type not null,
+  owner_id uuid not null unique references users,
+  legal_name text not null,
+  address text not null,
+  state text not null,
+  -- A direct brand is billed under its own reviewed GSTIN.
+  gstin text check (gstin is null or type = 'agency')
+);
+
+create table brands (
+  id uuid primary key,
+  organisation_id uuid not null references organisations,
+  request_key uuid,
+  name text not null,
+  logo_id uuid references files,
+  gstin text,
+  website text not null,
+  category text not null,
+  review_status review_status not null default 'pending',
+  created_at timestamptz not null,
+  unique (organisation_id, request_key)
+);
+
+create table brand_submissions (
+  id uuid primary key,
+  brand_id uuid not null references brands,
+  name text not null,
+  logo_id uuid references files,
+  gstin text,
+  status review_status not null default 'pending',
+  -- False once approved, replaced or taken back.
+  is_open boolean not null default true,
+  reject_reason text check ((status = 'rejected') = (reject_reason is not null)),
+  submitted_at timestamptz not null
+);
+create index on brand_submissions (brand_id, id);
+create unique index on brand_submissions (brand_id) where is_open;
+create index on brand_submissions (id) where is_open and status = 'pending';
+
+create table memberships (
+  user_id uuid not null references users,
+  brand_id uuid not null references brands,
+  role member_role not null,
+  status membership_status not null,
+  primary key (user_id, brand_id)
+);
+create index on memberships (brand_id);
+`;

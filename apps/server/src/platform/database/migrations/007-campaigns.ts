@@ -1,0 +1,64 @@
+export const campaigns = /* sql */ `
+create type campaign_type as enum ('paid', 'barter', 'open');
+create type campaign_status as enum ('draft', 'live', 'closed');
+create type campaign_language as enum ('any', 'hi', 'en');
+create type application_status as enum ('applied', 'accepted', 'rejected', 'withdrawn');
+
+create table campaigns (
+  id uuid primary key,
+  brand_id uuid not null references brands,
+  request_key uuid,
+  status campaign_status not null default 'draft',
+  title text not null,
+  brief text not null,
+  category text not null,
+  type campaign_type not null,
+  budget_paise bigint check (budget_paise is null or type = 'paid'),
+  barter_item text check (barter_item is null or type = 'barter'),
+  deliverables text[] not null,
+  days_to_deliver integer not null,
+  terms_version integer not null default 1,
+  min_followers integer not null,
+  city text,
+  language campaign_language not null,
+  deadline date not null,
+  slots integer not null,
+  slots_taken integer not null default 0 check (slots_taken between 0 and slots),
+  applicants_waiting integer not null default 0 check (applicants_waiting >= 0),
+  -- Made on publishing. It sorts by time, so the feed pages by it.
+  listing_id uuid check ((status = 'draft') = (listing_id is null)),
+  created_at timestamptz not null,
+  unique (brand_id, request_key)
+) with (fillfactor = 85);
+create index on campaigns (brand_id, id);
+create index on campaigns (brand_id, status, id);
+create index on campaigns (listing_id) where status = 'live';
+create index on campaigns (category, listing_id) where status = 'live';
+
+create table applications (
+  id uuid primary key,
+  campaign_id uuid not null references campaigns,
+  creator_id uuid not null references creators,
+  status application_status not null default 'applied',
+  note text,
+  offer_version integer not null default 1,
+  agreed_version integer not null default 1,
+  created_at timestamptz not null,
+  unique (creator_id, campaign_id)
+);
+create index on applications (campaign_id, id);
+create index on applications (campaign_id, status, id);
+create index on applications (creator_id, status, id);
+
+create table offers (
+  application_id uuid not null references applications,
+  version integer not null,
+  amount_paise bigint not null,
+  barter_item text check ((amount_paise = 0) = (barter_item is not null)),
+  deliverables text[] not null,
+  days_to_deliver integer not null,
+  created_at timestamptz not null,
+  primary key (application_id, version)
+);
+create trigger append_only before update or delete on offers execute function refuse_change();
+`;

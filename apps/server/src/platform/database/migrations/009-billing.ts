@@ -1,0 +1,127 @@
+export const billing = /* sql */ `
+create table invoice_counters (
+  financial_year integer primary key,
+  last_serial integer not null
+);
+
+create table invoices (
+  id uuid primary key,
+  number text not null unique check (length(number) <= 16),
+  deal_id uuid not null unique references deals,
+  organisation_id uuid not null references organisations,
+  brand_id uuid not null references brands,
+  supplier_name text not null,
+  supplier_address text not null,
+  supplier_gstin text not null,
+  buyer_name text not null,
+  buyer_address text not null,
+  buyer_gstin text,
+  place_of_supply text not null,
+  sac text not null,
+  brand_name text not null,
+  campaign_title text not null,
+  creator_name text not null,
+  subtotal_paise bigint not null check (subtotal_paise > 0),
+  cgst_paise bigint not null,
+  sgst_paise bigint not null,
+  igst_paise bigint not null,
+  total_paise bigint not null
+    check (total_paise = subtotal_paise + cgst_paise + sgst_paise + igst_paise),
+  issued_at timestamptz not null
+);
+create index on invoices (brand_id, id);
+create trigger append_only before update or delete on invoices execute function refuse_change();
+
+create type payment_method as enum ('online', 'upi_bank');
+create type payment_status as enum ('pending', 'awaiting_confirmation', 'succeeded', 'failed');
+
+create table payments (
+  id uuid primary key,
+  organisation_id uuid not null references organisations,
+  payer_id uuid not null references users,
+  method payment_method not null,
+  status payment_status not null,
+  amount_paise bigint not null check (amount_paise > 0),
+  -- A digest of the deals that it covers, by which a second tap finds the first one's payment.
+  deals_digest text not null,
+  order_id text unique,
+  -- How many tries at the gateway had been refused when the payer last set out to pay.
+  refusals_before integer not null default 0,
+  created_at timestamptz not null
+);
+create unique index on payments (deals_digest) where method = 'online' and status <> 'succeeded';
+
+create table allocations (
+  payment_id uuid not null references payments,
+  deal_id uuid not null references deals,
+  amount_paise bigint not null check (amount_paise > 0),
+  primary key (payment_id, deal_id)
+);
+create index on allocations (deal_id, payment_id);
+
+create table receipts (
+  id uuid primary key,
+  payment_id uuid not null references payments,
+  -- The gateway's id for the money, or a bank's UTR.
+  reference text not null unique,
+  amount_paise bigint not null check (amount_paise > 0),
+  refunded_paise bigint not null default 0 check (refunded_paise between 0 and amount_paise),
+  received_at timestamptz not null
+);
+create index on receipts (payment_id);
+
+create table settlements (
+  invoice_id uuid primary key references invoices,
+  payment_id uuid not null references payments,
+  settled_at timestamptz not null
+);
+create index on settlements (payment_id);
+create trigger append_only before update or delete on settlements execute function refuse_change();
+
+create table refunds (
+  id uuid primary key,
+  receipt_id uuid not null references receipts,
+  amount_paise bigint not null check (amount_paise > 0),
+  created_at timestamptz not null,
+  sent_at timestamptz
+);
+
+create type payout_status as enum ('queued', 'sent', 'failed');
+create type attempt_status as enum ('live', 'sent', 'failed');
+
+create table payout_details (
+  creator_id uuid primary key references creators,
+  version integer not null,
+  sealed_destination text not null,
+  masked_destination text not null,
+  held_until timestamptz
+);
+
+create table payouts (
+  id uuid primary key,
+  deal_id uuid not null unique references deals,
+  creator_id uuid not null references creators,
+  amount_paise bigint not null check (amount_paise > 0),
+  status payout_status not null default 'queued',
+  next_check_at timestamptz,
+  created_at timestamptz not null
+);
+create index on payouts (creator_id, id) include (status, amount_paise);
+create index on payouts (next_check_at) where next_check_at is not null;
+
+create table payout_attempts (
+  -- Also the idempotency key that the gateway gets.
+  id uuid primary key,
+  payout_id uuid not null references payouts,
+  details_version integer not null,
+  sealed_destination text not null,
+  masked_destination text not null,
+  status attempt_status not null default 'live',
+  gateway_id text unique,
+  utr text,
+  created_at timestamptz not null,
+  sent_at timestamptz
+);
+create index on payout_attempts (payout_id);
+create unique index on payout_attempts (payout_id) where status <> 'failed';
+`;

@@ -1,0 +1,23 @@
+export const ledger = /* sql */ `
+create type ledger_event as enum
+  ('invoice', 'receipt', 'settlement', 'refund_due', 'refund', 'payout', 'payout_reversal');
+create type ledger_account as enum
+  ('cash', 'receivable', 'unallocated', 'refunds_due', 'creator_payable', 'gst_payable');
+
+-- A row moves an amount between two accounts, so the ledger cannot be out of balance.
+create table ledger (
+  position bigint generated always as identity primary key,
+  event ledger_event not null,
+  source_id uuid not null,
+  debit ledger_account not null,
+  credit ledger_account not null check (credit <> debit),
+  amount_paise bigint not null check (amount_paise > 0),
+  deal_id uuid references deals,
+  payment_id uuid references payments,
+  at timestamptz not null,
+  unique (source_id, event, credit)
+);
+create index on ledger (payment_id) where payment_id is not null;
+create trigger append_only before update or delete or truncate on ledger
+  execute function refuse_change();
+`;

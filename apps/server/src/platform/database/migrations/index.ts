@@ -1,0 +1,24 @@
+import { platform } from './001-platform';
+import { identity } from './002-identity';
+import { files } from './003-files';
+import { notifications } from './004-notifications';
+import { creators } from './005-creators';
+import { brands } from './006-brands';
+import { campaigns } from './007-campaigns';
+import { deals } from './008-deals';
+import { billing } from './009-billing';
+import { ledger } from './010-ledger';
+
+/** In the order in which they run. Only append. */
+export const migrations: Record<string, string> = {
+  platform,
+  identity,
+  files,
+  notifications,
+  creators,
+  brands,
+  campaigns,
+  deals,
+  billing,
+  ledger,
+};

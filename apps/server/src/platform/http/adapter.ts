@@ -1,0 +1,49 @@
+import { randomUUID } from 'node:crypto';
+import cookie from '@fastify/cookie';
+import { FastifyAdapter } from '@nestjs/platform-fastify';
+import { limits } from '@seedha/domain';
+import { LogController, type FastifyRequest } from 'fastify';
+import type { Log } from '../log';
+import type { Settings } from '../settings';
+import { sendProblem } from './problem.filter';
+
+export async function createAdapter(settings: Settings, log: Log): Promise<FastifyAdapter> {
+  const adapter = new FastifyAdapter({
+    skipMiddie: true,
+    bodyLimit: limits.jsonBytes,
+    loggerInstance: log,
+    logController: new LogController({ disableRequestLogging: true }),
+    genReqId: () => randomUUID(),
+    frameworkErrors: sendProblem,
+  });
+  const fastify = adapter.getInstance();
+  await fastify.register(cookie);
+
+  fastify.decorateRequest('caller');
+  fastify.decorateRequest('publicOrigin', {
+    getter(this: FastifyRequest): string {
+      return settings.PUBLIC_URL ?? `${this.protocol}://${this.host}`;
+    },
+  });
+
+  // Upload bodies are left unread here, to be streamed to storage.
+  fastify.addContentTypeParser('application/offset+octet-stream', (_request, _body, done) =>
+    done(null),
+  );
+
+  fastify.addHook('onRequest', (request, response, done) => {
+    if (request.url.startsWith('/api/v1/')) response.header('cache-control', 'no-store');
+    done();
+  });
+  // The route's pattern is logged, never the address, which may hold a signature or a phone number.
+  fastify.addHook('onResponse', (request, response, done) => {
+    request.log.info({
+      method: request.method,
+      route: request.routeOptions.url,
+      status: response.statusCode,
+      ms: response.elapsedTime,
+    });
+    done();
+  });
+  return adapter;
+}

@@ -1,0 +1,24 @@
+export { AppError, fieldError, found } from './app-error';
+export { Clock } from './clock';
+export {
+  Database,
+  isUniqueViolation,
+  type Db,
+  type Row,
+  type Tables,
+  type Tx,
+} from './database/database';
+export { pagedBy, toPage, type Page, type PageRequest } from './database/paging';
+export { anyOf, query, rowCount, total } from './database/query';
+export { OpenTo, type Caller } from './http/access';
+export { Handles, parseIds, parseInput, type Call, type Reply, type ReplyOf } from './http/handles';
+export { toProblem } from './http/problem.filter';
+export { returnUrl, type ReturnTo } from './http/return-url';
+export { newId } from './ids';
+export { Jobs, type Job } from './jobs/jobs';
+export { LOG, type Log } from './log';
+export { RateLimiter, secondsUntil, type Allowance } from './rate-limiter';
+export { isSameSecret, Secrets } from './secrets';
+export { SETTINGS, type Settings } from './settings';
+export { Signal } from './signal';
+export { Storage } from './storage/storage';

@@ -1,0 +1,38 @@
+import { Module, type DynamicModule } from '@nestjs/common';
+import { Clock } from './clock';
+import { Connection, Database } from './database/database';
+import { HealthController } from './http/health.controller';
+import { Jobs } from './jobs/jobs';
+import { LOG, type Log } from './log';
+import { RateLimiter } from './rate-limiter';
+import { Secrets } from './secrets';
+import { SETTINGS, type Settings } from './settings';
+import { Storage } from './storage/storage';
+
+/** What a server is given from outside. */
+export interface Platform {
+  settings: Settings;
+  connection: Connection;
+  storage: Storage;
+  secrets: Secrets;
+  clock: Clock;
+  log: Log;
+}
+
+@Module({ controllers: [HealthController] })
+export class PlatformModule {
+  static of({ settings, connection, storage, secrets, clock, log }: Platform): DynamicModule {
+    const providers = [
+      { provide: SETTINGS, useValue: settings },
+      { provide: Connection, useValue: connection },
+      { provide: Database, useValue: connection.db },
+      { provide: Storage, useValue: storage },
+      { provide: Secrets, useValue: secrets },
+      { provide: Clock, useValue: clock },
+      { provide: LOG, useValue: log },
+      Jobs,
+      RateLimiter,
+    ];
+    return { module: PlatformModule, global: true, providers, exports: providers };
+  }
+}

@@ -1,0 +1,48 @@
+import { randomUUID } from 'node:crypto';
+import { mkdir, open, rename, rm, writeFile } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import type { Readable } from 'node:stream';
+import { DAY_MS } from '@seedha/domain';
+import { FileStore } from '@tus/file-store';
+import { Storage, type ByteRange } from './storage';
+
+export class DiskStorage extends Storage {
+  readonly uploads: FileStore;
+
+  constructor(private readonly dataDir: string) {
+    super();
+    this.uploads = new FileStore({
+      directory: join(dataDir, 'uploads'),
+      expirationPeriodInMilliseconds: DAY_MS,
+    });
+  }
+
+  withUpload<T>(uploadId: string, use: (path: string) => Promise<T>): Promise<T> {
+    return use(join(this.uploads.directory, uploadId));
+  }
+
+  async write(key: string, content: Buffer | Readable): Promise<void> {
+    const path = this.pathOf(key);
+    const partial = `${path}.${randomUUID()}.partial`;
+    await mkdir(dirname(path), { recursive: true });
+    try {
+      await writeFile(partial, content, { flush: true });
+      await rename(partial, path);
+    } finally {
+      await rm(partial, { force: true });
+    }
+  }
+
+  async read(key: string, range?: ByteRange): Promise<Readable> {
+    return (await open(this.pathOf(key))).createReadStream(range);
+  }
+
+  remove(key: string): Promise<void> {
+    return rm(this.pathOf(key), { force: true });
+  }
+
+  /** Keys end in random characters, which spread them evenly over folders. */
+  private pathOf(key: string): string {
+    return join(this.dataDir, 'files', key.slice(-2), key);
+  }
+}

@@ -1,0 +1,58 @@
+import 'reflect-metadata';
+import {
+  Module,
+  type DynamicModule,
+  type INestApplicationContext,
+  type Type,
+} from '@nestjs/common';
+import { NestFactory } from '@nestjs/core';
+import type { NestFastifyApplication } from '@nestjs/platform-fastify';
+import { OverviewModule } from './features/overview';
+import { createAdapter } from './platform/http/adapter';
+import { serveApiDocs } from './platform/http/api-docs';
+import { ProblemFilter } from './platform/http/problem.filter';
+import { serveSites } from './platform/http/sites';
+import { PlatformModule, type Platform } from './platform/platform.module';
+
+/** `overview` is the last feature, and brings in all that it reads from. */
+@Module({ imports: [OverviewModule] })
+class AppModule {}
+
+export interface ServerOptions {
+  platform: Platform;
+  /** A global module that provides the outside services, such as `PaymentGateway`. */
+  providers: Type | DynamicModule;
+  /** Holds the app's and the console's builds. Without it, only the API is served. */
+  distDir?: string;
+}
+
+export interface Server {
+  url: string;
+  services: Pick<INestApplicationContext, 'get'>;
+  close(): Promise<void>;
+}
+
+export async function startServer({
+  platform,
+  providers,
+  distDir,
+}: ServerOptions): Promise<Server> {
+  const { settings, log } = platform;
+  const adapter = await createAdapter(settings, log);
+  const app = await NestFactory.create<NestFastifyApplication>(
+    { module: AppModule, imports: [PlatformModule.of(platform), providers] },
+    adapter,
+    { logger: ['error'], abortOnError: false, bodyParser: false },
+  );
+  app.useGlobalFilters(new ProblemFilter());
+  await serveApiDocs(adapter.getInstance());
+  if (distDir) await serveSites(adapter.getInstance(), distDir);
+
+  try {
+    await app.listen(settings.PORT, settings.HOST);
+  } catch (error) {
+    await app.close();
+    throw error;
+  }
+  return { url: await app.getUrl(), services: app, close: () => app.close() };
+}

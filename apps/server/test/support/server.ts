@@ -1,0 +1,73 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { createApiClient } from '@seedha/api';
+import { afterAll, afterEach, beforeAll, vi } from 'vitest';
+import { addAdmin } from '../../src/features/identity';
+import { LocalModule } from '../../src/local/local.module';
+import { Jobs } from '../../src/platform';
+import { MovableClock } from '../../src/platform/clock';
+import { createLog, localPlatform } from '../../src/platform/open-platform';
+import { readSettings } from '../../src/platform/settings';
+import { SAMPLE_ADMIN_PHONE } from '../../src/sample/accounts';
+import { Actors } from '../../src/sample/actors';
+import { startServer } from '../../src/server';
+import { checkedFetch } from './checked-fetch';
+import { freshDatabase } from './database';
+
+/**
+ * A real server on loopback for this test file, with its own database and a clock that tests move.
+ * Outside services are the local stand-ins: reach one with `get(PaymentGateway)` and spy on it.
+ */
+export function useServer(env = {}) {
+  const clock = new MovableClock();
+  let platform, server;
+
+  async function start(port = 0) {
+    server = await startServer({
+      platform: { ...platform, clock, settings: { ...platform.settings, PORT: port } },
+      providers: LocalModule.of(),
+    });
+  }
+
+  const world = {
+    clock,
+    get: (token) => server.services.get(token),
+    sweep: (name) => world.get(Jobs).sweepNow(name),
+    moveClockBy(ms) {
+      clock.moveBy(ms);
+      world.actors.signAdminOut();
+    },
+    /** The same address and data, and nothing from the old server's memory. */
+    async restart() {
+      await server.close();
+      await start(Number(new URL(world.url).port));
+    },
+  };
+
+  beforeAll(async () => {
+    const DATA_DIR = await mkdtemp(join(tmpdir(), 'seedha-test-'));
+    const settings = readSettings({ DATA_DIR, LOG_LEVEL: 'error', ...env });
+    const log = createLog(settings);
+    platform = await localPlatform(settings, await freshDatabase(log), log);
+    await addAdmin(platform.connection.db, SAMPLE_ADMIN_PHONE, clock.now());
+    await start();
+    const site = { origin: server.url, fetch: checkedFetch };
+    Object.assign(world, {
+      url: server.url,
+      db: platform.connection.db,
+      stranger: createApiClient(site),
+      actors: new Actors(site, () => clock.today()),
+    });
+  });
+
+  afterEach(() => vi.restoreAllMocks());
+
+  afterAll(async () => {
+    await server.close();
+    await platform.connection.close();
+    await rm(platform.settings.DATA_DIR, { recursive: true });
+  });
+
+  return world;
+}
