@@ -1,7 +1,7 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { repoRoot } from '../bootstrap/run.js';
+import { repoRoot, run } from '../bootstrap/run.js';
 import { freePort, LOOPBACK } from './free-port';
 import { type Service, startService } from './service';
 
@@ -14,6 +14,8 @@ interface ProductOptions {
   bin?: string;
   /** Arguments for `seedha local`. */
   args?: string[];
+  /** Phone numbers to make admins first. */
+  admins?: string[];
   settings?: Record<string, string>;
 }
 
@@ -26,6 +28,7 @@ async function expectReady(url: string): Promise<void> {
 export async function startProduct({
   bin = join(repoRoot, 'bin/seedha.js'),
   args = [],
+  admins = [],
   settings,
 }: ProductOptions = {}): Promise<Product> {
   const folder = await mkdtemp(join(tmpdir(), 'seedha-data-'));
@@ -33,19 +36,22 @@ export async function startProduct({
   const port = await freePort();
   const url = `http://${LOOPBACK}:${port}`;
 
+  const env = {
+    ...process.env,
+    // A developer's own database must never receive test data.
+    DATABASE_URL: undefined,
+    HOST: LOOPBACK,
+    PORT: `${port}`,
+    PUBLIC_URL: url,
+    DATA_DIR: join(folder, 'data'),
+    ...settings,
+  };
+
   try {
+    for (const phone of admins) await run(process.execPath, [bin, 'admin', 'add', phone], { env });
     const server = await startService(process.execPath, [bin, 'local', ...args], {
       cwd: folder,
-      env: {
-        ...process.env,
-        // A developer's own database must never receive test data.
-        DATABASE_URL: undefined,
-        HOST: LOOPBACK,
-        PORT: `${port}`,
-        PUBLIC_URL: url,
-        DATA_DIR: join(folder, 'data'),
-        ...settings,
-      },
+      env,
       probe: () => expectReady(url),
     });
     return { ...server, url, stop: () => server.stop().then(removeFolder) };

@@ -107,6 +107,7 @@ export const en = {
     refusals: {
       internal: 'Something went wrong on the server. Retry in a moment.',
       not_signed_in: 'Your session has ended. Sign in again.',
+      role_forbidden: 'This number is not an admin’s.',
       rate_limited: 'Too many tries. Wait a little and retry.',
       code_wrong: 'That code is wrong.',
       code_expired: 'That code has expired or was already used. Ask for a new one.',
