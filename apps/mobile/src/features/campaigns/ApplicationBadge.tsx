@@ -1,0 +1,16 @@
+import type { ApplicationStatus } from '@seedha/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Badge, type Tone } from '@/ui';
+
+const tones: Record<ApplicationStatus, Tone> = {
+  applied: 'primary',
+  accepted: 'money',
+  rejected: 'muted',
+  withdrawn: 'muted',
+};
+
+export function ApplicationBadge({ status }: { status: ApplicationStatus }): ReactNode {
+  const { t } = useTranslation('campaigns');
+  return <Badge label={t(`application.${status}.badge`)} tone={tones[status]} />;
+}

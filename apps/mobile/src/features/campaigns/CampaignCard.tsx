@@ -1,0 +1,97 @@
+import { appPaths, type Schemas } from '@seedha/api';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Divider } from 'react-native-paper';
+import { daysUntil } from '@/i18n';
+import { Avatar, Button, Card, CategoryBadge, Column, Row, space, Text, Touchable } from '@/ui';
+import { ApplicationBadge } from './ApplicationBadge';
+import { useApplyBlockReason } from './applyBlock';
+import { ApplySheet } from './ApplySheet';
+import { Reward } from './terms';
+
+const soonDays = 2;
+
+function TimeAndSlots({ campaign }: { campaign: Schemas['CampaignCard'] }): ReactNode {
+  const { t } = useTranslation('campaigns');
+  const days = daysUntil(campaign.deadline);
+  const slots = campaign.slots - campaign.slotsTaken;
+  return (
+    <Text variant="small" tone="muted">
+      <Text variant="label" tone={days <= soonDays ? 'attention' : 'ink'}>
+        {days > 0 ? t('daysLeft', { count: days }) : t('lastDay')}
+      </Text>
+      {` · ${slots > 0 ? t('slotsLeft', { count: slots }) : t('noSlots')}`}
+    </Text>
+  );
+}
+
+interface CampaignCardProps {
+  campaign: Schemas['CampaignCard'];
+  /** Beside its detail, pressing it chooses it. Otherwise it opens the campaign's screen. */
+  onSelect?: () => void;
+  selected?: boolean;
+}
+
+export function CampaignCard({ campaign, onSelect, selected }: CampaignCardProps): ReactNode {
+  const { t } = useTranslation('campaigns');
+  // An id and not a flag, since a list may hand this card another campaign.
+  const [applyingTo, setApplyingTo] = useState<string>();
+  const blockReason = useApplyBlockReason(campaign);
+  const { id, brand, title, applicationStatus } = campaign;
+  return (
+    <Card flush selected={selected} accessibilityLabel={title} style={styles.fill}>
+      <Touchable
+        {...(onSelect ? { onPress: onSelect } : { href: appPaths.campaign(id) })}
+        style={[styles.fill, styles.summary]}
+      >
+        <Row gap="sm">
+          <Avatar kind="brand" name={brand.name} url={brand.logoUrl} size={32} />
+          <Text variant="label" numberOfLines={1} style={styles.fill}>
+            {brand.name}
+          </Text>
+          <CategoryBadge category={campaign.category} />
+        </Row>
+        <Column gap="none">
+          <Text variant="strong" numberOfLines={2}>
+            {title}
+          </Text>
+          <Reward campaign={campaign} />
+          <Text variant="small" tone="muted" numberOfLines={1}>
+            {campaign.deliverables.join(' · ')}
+          </Text>
+        </Column>
+      </Touchable>
+      <Divider />
+      <Row style={styles.footer}>
+        <Column gap="none" grow>
+          <TimeAndSlots campaign={campaign} />
+          {blockReason && !applicationStatus ? (
+            <Text variant="small" tone="muted">
+              {blockReason}
+            </Text>
+          ) : null}
+        </Column>
+        {applicationStatus ? (
+          <ApplicationBadge status={applicationStatus} />
+        ) : (
+          <Button
+            variant="secondary"
+            label={t('apply.action')}
+            disabled={blockReason !== null}
+            onPress={() => setApplyingTo(id)}
+          />
+        )}
+      </Row>
+      {applyingTo === id && (
+        <ApplySheet campaign={campaign} onClose={() => setApplyingTo(undefined)} />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flexGrow: 1 },
+  summary: { gap: space.sm, padding: space.lg, paddingBottom: space.md },
+  footer: { minHeight: 64, paddingHorizontal: space.lg, paddingVertical: space.sm },
+});

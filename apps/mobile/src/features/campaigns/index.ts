@@ -1,0 +1,2 @@
+export { CampaignCard } from './CampaignCard';
+export { CampaignFacts, Deliverables, Reward } from './terms';
