@@ -25,6 +25,9 @@
         outline: 2px solid #7b6ff0;
         outline-offset: -2px;
       }
+      [data-decoration]::before {
+        content: attr(data-decoration);
+      }
       @media (prefers-color-scheme: dark) {
         body {
           background: #12101a;

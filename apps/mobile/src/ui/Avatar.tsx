@@ -1,6 +1,7 @@
 import { Image } from 'expo-image';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { decorativeText } from '@/platform/page';
 import { serverUrl } from '@/platform/server';
 import { Text } from './Text';
 import { hueOf, useHue } from './theme';
@@ -42,9 +43,8 @@ export function Avatar({ name, url, size = 40, kind = 'person' }: AvatarProps): 
           variant="strong"
           allowFontScaling={false}
           style={{ color: ink, fontSize: size * 0.38, lineHeight: size * 0.7 }}
-        >
-          {initialsOf(name)}
-        </Text>
+          {...decorativeText(initialsOf(name))}
+        />
       )}
     </View>
   );

@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, View, type AccessibilityProps } from 'react-native';
 import { Icon, type IconType } from './Icon';
 import { Text } from './Text';
 import { radius, space, touchTarget, useColors } from './theme';
@@ -12,6 +12,14 @@ export interface Option<Value extends string> {
   label: string;
   icon?: IconType;
   description?: string;
+}
+
+/** A phone reads the description as a hint. In a browser, the name must hold all the visible words. */
+export function optionName({
+  label,
+  description,
+}: Omit<Option<string>, 'value'>): AccessibilityProps {
+  return Platform.OS === 'web' ? {} : { 'aria-label': label, accessibilityHint: description };
 }
 
 interface ChipProps {

@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import type { Option } from './Chips';
+import { optionName, type Option } from './Chips';
 import { Input } from './form/Input';
 import { Icon } from './Icon';
 import { Column } from './Layout';
@@ -53,7 +53,7 @@ export function OptionList({ label, options, value, onChange }: OptionListProps)
               key={option.value}
               role="radio"
               aria-checked={checked}
-              aria-label={option.label}
+              {...optionName(option)}
               onPress={() => onChange(option.value)}
               style={[styles.row, checked && { backgroundColor: primarySoft }]}
             >

@@ -38,7 +38,6 @@ export function SampleAccounts({
                 key={phone}
                 title={name}
                 subtitle={t('local.sampleRole', { role: t(`roles.${role}`) })}
-                accessibilityLabel={t('local.signInAs', { name, role: t(`roles.${role}`) })}
                 leading={<Avatar name={name} kind={role === 'creator' ? 'person' : 'brand'} />}
                 trailing={
                   signIn.isPending && signIn.variables === phone ? (

@@ -18,7 +18,6 @@ export const account = {
     message:
       'No real money or messages move. Use any number, and its code appears on the next screen.',
     samples: 'Or try a made-up account',
-    signInAs: 'Sign in as {{name}}, {{role}}',
     sampleRole: '{{role}} · made up',
     code: 'Your code is {{code}}',
     codeNote: 'This trial copy sends no messages, so the code is shown here.',

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { Checkbox, Tick } from '../Checkbox';
-import { ChipGroup, MultiChipGroup, type Option } from '../Chips';
+import { ChipGroup, MultiChipGroup, optionName, type Option } from '../Chips';
 import { IconTile } from '../Icon';
 import { Column } from '../Layout';
 import { Text } from '../Text';
@@ -73,8 +73,7 @@ export function CardChoiceField<Values extends FieldValues>({
               key={value}
               role="radio"
               aria-checked={checked}
-              aria-label={label}
-              accessibilityHint={description}
+              {...optionName({ label, description })}
               onPress={() => field.onChange(value)}
               style={[
                 styles.card,

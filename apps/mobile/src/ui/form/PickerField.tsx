@@ -31,7 +31,7 @@ export function PickerField({ icon, shown, children, ...frame }: PickerFieldProp
   return (
     <Field {...frame}>
       <Touchable
-        aria-label={shown ? `${frame.label}, ${shown}` : frame.label}
+        aria-label={`${frame.label}, ${shown ?? t('choose')}`}
         aria-expanded={isOpen}
         onPress={open}
         style={useInputFrame(Boolean(frame.error))}
