@@ -1,1 +1,76 @@
-export const billing = { title: 'Billing' } as const;
+export const billing = {
+  title: 'Billing',
+  invoices: 'Invoices',
+  pay: 'Pay {{amount}}',
+  payInvoice: 'Pay {{amount}} for {{number}}',
+  retryPayment: 'Try again: Pay {{amount}}',
+  unpaid: 'Unpaid',
+  paidOn: 'Paid {{day}}',
+  tabs: { all: 'All', unpaid: 'Unpaid', paid: 'Paid' },
+  owed: {
+    title: 'To pay',
+    invoices_one: '{{count}} unpaid invoice, GST included',
+    invoices_other: '{{count}} unpaid invoices, GST included',
+    nothing: 'You owe nothing.',
+  },
+  empty: {
+    all: 'No invoices yet',
+    unpaid: 'Nothing to pay',
+    paid: 'No paid invoices yet',
+    message: 'A GST invoice appears here when you approve a draft on a paid deal.',
+    action: 'See your deals',
+  },
+  invoice: {
+    title: 'Tax invoice',
+    taxable: 'Taxable value',
+    gstAt: 'GST ({{percent}}%)',
+    withinState: 'CGST {{cgst}} + SGST {{sgst}}',
+    acrossStates: 'Charged as IGST',
+    withGst: 'with {{amount}} GST',
+    total: 'Total',
+  },
+  pdf: {
+    short: 'PDF',
+    download: 'Download PDF',
+    downloadOf: 'Download PDF of {{number}}',
+    share: 'Share PDF',
+    shareOf: 'Share PDF of {{number}}',
+  },
+  table: {
+    invoice: 'Invoice',
+    deal: 'Creator and campaign',
+    gst: 'GST',
+    status: 'Status',
+    file: 'File',
+    select: 'Select {{number}}',
+    payListed_one: '{{count}} invoice below is unpaid.',
+    payListed_other: 'Pay the {{count}} unpaid invoices below together, or tick the ones to pay.',
+    ticked_one: '{{count}} invoice selected',
+    ticked_other: '{{count}} invoices selected',
+  },
+  payment: {
+    title: 'Payment',
+    pending: { title: 'Checking with the bank', message: 'This usually takes a few seconds.' },
+    slow: {
+      title: 'No answer from the bank yet',
+      message:
+        'We keep checking, so it is safe to leave. If no money left your account, pay again. Anything paid twice is refunded.',
+    },
+    awaiting_confirmation: {
+      title: 'We are confirming your transfer',
+      message: 'It is safe to leave. We will tell you when it is done.',
+    },
+    succeeded: {
+      title: 'Payment received',
+      message: 'Creators get the whole amount that you agreed. Your GST invoice is under Billing.',
+    },
+    failed: {
+      title: 'The bank refused this payment',
+      message:
+        'Try again, or use another way to pay. If money left your account, it counts as soon as the bank confirms it.',
+    },
+    refund: '{{amount}} was already paid, so it is on its way back to you.',
+    toDeal: 'Back to the deal',
+    toBilling: 'Back to Billing',
+  },
+} as const;

@@ -1,0 +1,41 @@
+import { GST_PERCENT } from '@seedha/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Divider } from 'react-native-paper';
+import { useDates } from '@/i18n';
+import { Card, Column, Fact, Heading, Money, Row, Text } from '@/ui';
+import { GstSplit, InvoiceStatus, PdfButton, type InvoiceProps } from './InvoiceParts';
+
+export function InvoiceCard({ invoice }: InvoiceProps): ReactNode {
+  const { t } = useTranslation('billing');
+  const dates = useDates();
+  return (
+    <Card accessibilityLabel={t('invoice.title')}>
+      <Column gap="none">
+        <Row justify="space-between" gap="sm" wrap>
+          <Heading>{t('invoice.title')}</Heading>
+          <InvoiceStatus invoice={invoice} />
+        </Row>
+        <Text variant="small" tone="muted" selectable>
+          {invoice.number} · {dates.day(invoice.issuedAt)}
+        </Text>
+      </Column>
+      <Column gap="sm">
+        <Fact label={t('invoice.taxable')}>
+          <Money variant="body" paise={invoice.subtotalPaise} />
+        </Fact>
+        <Column gap="none">
+          <Fact label={t('invoice.gstAt', { percent: GST_PERCENT })}>
+            <Money variant="body" paise={invoice.gstPaise} />
+          </Fact>
+          <GstSplit invoice={invoice} />
+        </Column>
+        <Divider />
+        <Fact label={t('invoice.total')}>
+          <Money variant="heading" paise={invoice.totalPaise} />
+        </Fact>
+      </Column>
+      <PdfButton invoice={invoice} />
+    </Card>
+  );
+}

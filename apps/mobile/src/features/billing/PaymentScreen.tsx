@@ -1,0 +1,106 @@
+import { appPaths, type Schemas } from '@seedha/api';
+import { formatRupees } from '@seedha/domain';
+import { router, useLocalSearchParams } from 'expo-router';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleX from 'lucide-react-native/icons/circle-x';
+import Clock from 'lucide-react-native/icons/clock';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+import { useBrand } from '@/session';
+import {
+  Button,
+  Card,
+  Column,
+  Heading,
+  IconTile,
+  Money,
+  Notice,
+  QueryState,
+  Screen,
+  SkeletonCards,
+  space,
+  Text,
+  useColors,
+} from '@/ui';
+import { PayButton } from './PayButton';
+import { usePayment } from './usePayment';
+
+/** After this long without an answer, the screen stops asking the payer to wait. */
+const patienceMs = 8_000;
+
+const looks = {
+  pending: { icon: Clock, tone: 'primary' },
+  slow: { icon: Hourglass, tone: 'attention' },
+  awaiting_confirmation: { icon: Hourglass, tone: 'attention' },
+  succeeded: { icon: CircleCheck, tone: 'money' },
+  failed: { icon: CircleX, tone: 'danger' },
+} as const;
+
+function useHasWaited(ms: number): boolean {
+  const [hasWaited, setHasWaited] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setHasWaited(true), ms);
+    return (): void => clearTimeout(timer);
+  }, [ms]);
+  return hasWaited;
+}
+
+function Result({ payment }: { payment: Schemas['Payment'] }): ReactNode {
+  const { t } = useTranslation('billing');
+  const colors = useColors();
+  const mayPay = useBrand().can.includes('pay');
+  const hasWaited = useHasWaited(patienceMs);
+  const { status, dealIds, amountPaise, refundPaise } = payment;
+  const state = status === 'pending' && hasWaited ? 'slow' : status;
+  const onlyDealId = dealIds.length === 1 ? dealIds[0] : undefined;
+  return (
+    <Column gap="lg">
+      <Card>
+        <Column role="status" align="center" gap="lg" style={{ paddingVertical: space.xl }}>
+          <IconTile {...looks[state]} size={72} />
+          <Column gap="xs" align="center">
+            <Money variant="display" paise={amountPaise} />
+            <Heading align="center" tone={looks[state].tone}>
+              {t(`payment.${state}.title`)}
+            </Heading>
+            <Text tone="muted" align="center">
+              {t(`payment.${state}.message`)}
+            </Text>
+          </Column>
+          {status === 'pending' && <ActivityIndicator aria-hidden color={colors.primary} />}
+        </Column>
+      </Card>
+      {refundPaise > 0 && (
+        <Notice message={t('payment.refund', { amount: formatRupees(refundPaise) })} />
+      )}
+      <Column gap="sm">
+        {mayPay && (state === 'failed' || state === 'slow') && (
+          <PayButton dealIds={dealIds} totalPaise={amountPaise} payment={payment} />
+        )}
+        <Button
+          variant={state === 'succeeded' ? 'primary' : 'text'}
+          label={t(onlyDealId ? 'payment.toDeal' : 'payment.toBilling')}
+          onPress={() =>
+            router.dismissTo(onlyDealId ? appPaths.deal(onlyDealId) : appPaths.billing)
+          }
+        />
+      </Column>
+    </Column>
+  );
+}
+
+export function PaymentScreen(): ReactNode {
+  const { t } = useTranslation('billing');
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const payment = usePayment(id);
+  // No back arrow: in a browser it would lead to the gateway's page.
+  return (
+    <Screen title={t('payment.title')} width="form">
+      <QueryState query={payment} skeleton={<SkeletonCards count={1} />}>
+        {(data) => <Result payment={data} />}
+      </QueryState>
+    </Screen>
+  );
+}

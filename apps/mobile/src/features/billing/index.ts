@@ -1,0 +1,2 @@
+export { InvoiceCard } from './InvoiceCard';
+export { PayButton } from './PayButton';
