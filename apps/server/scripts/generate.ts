@@ -1,5 +1,5 @@
 import { fileURLToPath } from 'node:url';
-import { generate, PostgresDialect } from 'kysely-codegen';
+import { generate, getDialect } from 'kysely-codegen';
 import { startPglite } from '../src/platform/database/embedded';
 import { migrate } from '../src/platform/database/migrate';
 
@@ -7,7 +7,7 @@ const connection = await startPglite();
 await migrate(connection.db);
 await generate({
   db: connection.db.withoutPlugins(),
-  dialect: new PostgresDialect({ dateParser: 'string' }),
+  dialect: getDialect('postgres', { dateParser: 'string' }),
   outFile: fileURLToPath(new URL('../src/platform/database/generated/tables.ts', import.meta.url)),
   camelCase: true,
   typeMapping: { int8: 'number', timestamptz: 'Date' },

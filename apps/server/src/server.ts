@@ -3,6 +3,7 @@ import {
   Module,
   type DynamicModule,
   type INestApplicationContext,
+  type NestApplicationOptions,
   type Type,
 } from '@nestjs/common';
 import { NestFactory } from '@nestjs/core';
@@ -17,6 +18,12 @@ import { PlatformModule, type Platform } from './platform/platform.module';
 /** `overview` is the last feature, and brings in all that it reads from. */
 @Module({ imports: [OverviewModule] })
 class AppModule {}
+
+const NEST_OPTIONS: Pick<NestApplicationOptions, 'logger' | 'abortOnError' | 'bodyParser'> = {
+  logger: ['error'],
+  abortOnError: false,
+  bodyParser: false,
+};
 
 export interface ServerOptions {
   platform: Platform;
@@ -42,7 +49,7 @@ export async function startServer({
   const app = await NestFactory.create<NestFastifyApplication>(
     { module: AppModule, imports: [PlatformModule.of(platform), providers] },
     adapter,
-    { logger: ['error'], abortOnError: false, bodyParser: false },
+    NEST_OPTIONS,
   );
   app.useGlobalFilters(new ProblemFilter());
   await serveApiDocs(adapter.getInstance());

@@ -1,6 +1,6 @@
 import { Module, type DynamicModule } from '@nestjs/common';
 import { Clock } from './clock';
-import { Connection, Database } from './database/database';
+import { CONNECTION, Database, type Connection } from './database/database';
 import { HealthController } from './http/health.controller';
 import { Jobs } from './jobs/jobs';
 import { LOG, type Log } from './log';
@@ -24,7 +24,7 @@ export class PlatformModule {
   static of({ settings, connection, storage, secrets, clock, log }: Platform): DynamicModule {
     const providers = [
       { provide: SETTINGS, useValue: settings },
-      { provide: Connection, useValue: connection },
+      { provide: CONNECTION, useValue: connection },
       { provide: Database, useValue: connection.db },
       { provide: Storage, useValue: storage },
       { provide: Secrets, useValue: secrets },

@@ -30,9 +30,10 @@ export function typedInput<T>(
     .transform((typed, context) => {
       const text = tidy(typed);
       const value = text ? read(text) : undefined;
-      if (value !== undefined) return value;
-      context.addIssue({ code: 'custom', message: text ? refusal : 'required' });
-      return z.NEVER;
+      if (value === undefined)
+        context.addIssue({ code: 'custom', message: text ? refusal : 'required' });
+      // Zod throws the value away once there is an issue.
+      return value as T;
     });
 }
 

@@ -33,15 +33,13 @@ type NewApplication = Pick<Row<'applications'>, 'campaignId' | 'creatorId' | 'no
 const insertApplication = query((db, { campaignId, creatorId, note, ...offer }: NewApplication) =>
   db
     .with('application', (cte) =>
-      cte
-        .insertInto('applications')
-        .values({
-          id: offer.applicationId,
-          campaignId,
-          creatorId,
-          note,
-          createdAt: offer.createdAt,
-        }),
+      cte.insertInto('applications').values({
+        id: offer.applicationId,
+        campaignId,
+        creatorId,
+        note,
+        createdAt: offer.createdAt,
+      }),
     )
     .insertInto('offers')
     .values({ ...offer, version: 1 }),

@@ -49,7 +49,7 @@ export class Files {
   async addImage(
     source: string | Buffer,
     file: Omit<NewFile, 'id'>,
-    id: string = newId(),
+    id = newId(),
   ): Promise<StoredFile> {
     const { content, preview, ...image } = await cleanImage(source, purposes[file.purpose]);
     if (preview) await this.storage.write(previewKey(id), preview);

@@ -21,11 +21,14 @@ export class Database extends Kysely<Tables> {
 }
 
 /** An open database: a Postgres server, or the embedded one. */
-export abstract class Connection {
-  abstract readonly db: Database;
-  abstract readonly jobQueueOptions: ConstructorOptions;
-  abstract close(): Promise<void>;
+export interface Connection {
+  readonly db: Database;
+  readonly jobQueueOptions: ConstructorOptions;
+  close(): Promise<void>;
 }
+
+/** The injection token of the `Connection`. */
+export const CONNECTION = Symbol('Connection');
 
 function parseBigint(text: string): number {
   const value = Number(text);

@@ -13,7 +13,7 @@ export async function createAdapter(settings: Settings, log: Log): Promise<Fasti
     bodyLimit: limits.jsonBytes,
     loggerInstance: log,
     logController: new LogController({ disableRequestLogging: true }),
-    genReqId: () => randomUUID(),
+    genReqId: (): string => randomUUID(),
     frameworkErrors: sendProblem,
   });
   const fastify = adapter.getInstance();

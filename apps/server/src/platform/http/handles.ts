@@ -4,7 +4,6 @@ import {
   HttpCode,
   RequestMapping,
   RequestMethod,
-  type ExecutionContext,
 } from '@nestjs/common';
 import { RouteSchema } from '@nestjs/platform-fastify';
 import { API_PREFIX } from '@seedha/api';
@@ -56,20 +55,18 @@ export function parseIds<Name extends string>(params: unknown): Record<Name, str
   return found(pathIds.safeParse(params).data);
 }
 
-const CheckedCall = createParamDecorator(
-  ({ endpoint }: { endpoint: Endpoint }, context: ExecutionContext) => {
-    const http = context.switchToHttp();
-    const request = http.getRequest<FastifyRequest>();
-    return {
-      caller: request.caller,
-      params: parseIds({ ...(request.params as object) }),
-      query: endpoint.query && parseInput(endpoint.query, request.query),
-      body: endpoint.body && parseInput(endpoint.body, request.body ?? {}),
-      request,
-      response: http.getResponse<FastifyReply>(),
-    };
-  },
-);
+const CheckedCall = createParamDecorator(({ endpoint }: { endpoint: Endpoint }, context) => {
+  const http = context.switchToHttp();
+  const request = http.getRequest<FastifyRequest>();
+  return {
+    caller: request.caller,
+    params: parseIds({ ...(request.params as object) }),
+    query: endpoint.query && parseInput(endpoint.query, request.query),
+    body: endpoint.body && parseInput(endpoint.body, request.body ?? {}),
+    request,
+    response: http.getResponse<FastifyReply>(),
+  };
+});
 
 /** Fastify compiles this into a fast serialiser that writes only the listed fields. */
 function replySchema(reply: z.ZodType): object {

@@ -5,7 +5,7 @@ import {
   type OnApplicationBootstrap,
 } from '@nestjs/common';
 import { fromKysely, PgBoss, type JobResult, type QueueOptions } from 'pg-boss';
-import { Connection, type Tx } from '../database/database';
+import { CONNECTION, type Connection, type Tx } from '../database/database';
 import { LOG, type Log } from '../log';
 
 const crons = { minute: '* * * * *', hour: '17 * * * *' };
@@ -39,7 +39,7 @@ export class Jobs implements OnApplicationBootstrap, BeforeApplicationShutdown {
   private readonly workers = new Map<string, Worker>();
 
   constructor(
-    connection: Connection,
+    @Inject(CONNECTION) connection: Connection,
     @Inject(LOG) private readonly log: Log,
   ) {
     this.boss = new PgBoss({ ...connection.jobQueueOptions, useListenNotify: true });
