@@ -1,1 +1,59 @@
-export const earnings = { title: 'Earnings' } as const;
+export const earnings = {
+  title: 'Earnings',
+  totals: { paid: 'Paid to you', pending: 'Pending', noCut: 'Nothing is ever deducted.' },
+  pendingNote: 'Pending also counts approved work that the brand has yet to pay for.',
+  payouts: 'Payouts',
+  empty: {
+    title: 'No payouts yet',
+    message: 'When a brand pays for your work, the whole amount shows up here.',
+    action: 'Find a campaign',
+  },
+  payout: {
+    sent: { label: 'Sent', why: '{{day}}, to {{destination}}' },
+    bank: { label: 'On its way', why: 'The bank is sending it.' },
+    hold: { label: 'On hold', why: 'It waits 24 hours because your payout details changed.' },
+    details: { label: 'Needs your details', why: 'Add a UPI ID or bank account to get it.' },
+    returned: {
+      label: 'Sent back',
+      why: 'The bank refused your details. Correct them and we will send it again.',
+    },
+    reference: 'Bank reference {{utr}}',
+  },
+  details: {
+    title: 'Payout details',
+    missing: 'Where should your money go?',
+    missingNote: 'Add a UPI ID or bank account. Brands never see it.',
+    add: 'Add payout details',
+    change: 'Change',
+    changeName: 'Change payout details',
+    correct: 'Correct payout details',
+    refused: 'The bank refused these details. Your money is safe.',
+    heldUntil: 'You changed these details, so payouts wait until {{time}}.',
+  },
+  form: {
+    holdTitle: 'Payouts will wait for 24 hours',
+    holdMessage:
+      'Your money now goes to {{destination}}. Changing that takes a code sent to your phone, and the wait protects you if someone else tries.',
+    method: 'Get paid by',
+    methods: { upi: 'UPI ID', bank: 'Bank account' },
+    upiId: 'UPI ID',
+    upiHint: 'Your UPI app shows it, such as name@okhdfcbank.',
+    accountNumber: 'Account number',
+    accountNumberAgain: 'Account number again',
+    ifsc: 'IFSC',
+    ifscHint: '11 characters, printed in your passbook or on a cheque.',
+    holderName: 'Account holder’s name',
+    holderHint: 'In English letters, as your bank has it.',
+    private: 'These details are stored encrypted. Brands never see them.',
+    save: 'Save payout details',
+    saved: 'Payout details saved',
+  },
+  code: {
+    get: 'Get a code',
+    title: 'Confirm the change',
+    message:
+      'Enter the code sent to {{phone}}. Your money will go to {{destination}} after 24 hours.',
+    label: '6-digit code',
+    confirm: 'Change payout details',
+  },
+} as const;

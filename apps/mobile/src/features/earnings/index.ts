@@ -1,0 +1,2 @@
+export { EarningsCard } from './EarningsCard';
+export { earningsPaths } from './paths';
