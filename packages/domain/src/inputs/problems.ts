@@ -21,6 +21,7 @@ export const inputProblems = [
   'upi_invalid',
   'utr_invalid',
   'account_number_invalid',
+  'account_numbers_differ',
   'holder_name_invalid',
   'city_invalid',
   'link_invalid',

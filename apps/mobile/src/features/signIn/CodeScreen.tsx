@@ -1,76 +1,17 @@
 import { appPaths, verifyCodeRequest } from '@seedha/api';
 import { codeInput, formatPhone } from '@seedha/domain';
-import { useMutation, useQuery } from '@tanstack/react-query';
 import { Redirect } from 'expo-router';
-import FlaskConical from 'lucide-react-native/icons/flask-conical';
-import { useEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useStore } from '@/lib/store';
-import { Button, Column, Notice, Screen, showToast, Text, TextField, useRequestForm } from '@/ui';
-import { fetchLocalCode, sendCode, sentCode, signIn, useLocalMode } from './signIn';
+import { Button, Column, Screen, Text, TextField, useRequestForm } from '@/ui';
+import { LocalCode, ResendCode } from './CodeHelp';
+import { sendCode, sentCode, signIn, type SentCode } from './signIn';
 import { SignInFailure } from './SignInFailure';
 
-interface Sent {
-  phone: string;
-  resendAt: number;
-}
-
-function Resend({ phone, resendAt }: Sent): ReactNode {
+function CodeForm(sent: SentCode): ReactNode {
   const { t } = useTranslation('account');
-  const [now, setNow] = useState(Date.now);
-  useEffect(() => {
-    const timer = setInterval(() => setNow(Date.now()), 1000);
-    return (): void => clearInterval(timer);
-  }, []);
-  const resend = useMutation({
-    mutationFn: () => sendCode(phone),
-    onSuccess: () => showToast(t('code.resent')),
-  });
-  const count = Math.ceil((resendAt - now) / 1000);
-  return (
-    <Button
-      variant="text"
-      label={t('code.resend')}
-      loading={resend.isPending}
-      disabledReason={count > 0 ? t('code.resendIn', { count }) : null}
-      onPress={resend.mutate}
-    />
-  );
-}
-
-function LocalCode({
-  phone,
-  resendAt,
-  onUse,
-}: Sent & { onUse: (code: string) => void }): ReactNode {
-  const { t } = useTranslation('account');
-  const { data: code } = useQuery({
-    queryKey: ['localCode', phone, resendAt],
-    queryFn: () => fetchLocalCode(phone),
-    staleTime: 'static',
-  });
-  if (!code) return null;
-  return (
-    <Notice
-      tone="attention"
-      icon={FlaskConical}
-      title={t('local.code', { code })}
-      message={t('local.codeNote')}
-    >
-      <Button
-        variant="outline"
-        label={t('local.useCode')}
-        onPress={() => onUse(code)}
-        style={styles.start}
-      />
-    </Notice>
-  );
-}
-
-function CodeForm(sent: Sent): ReactNode {
-  const { t } = useTranslation('account');
-  const isLocal = useLocalMode() !== undefined;
   const form = useRequestForm({
     schema: verifyCodeRequest,
     defaultValues: { phone: sent.phone, code: '' },
@@ -101,9 +42,9 @@ function CodeForm(sent: Sent): ReactNode {
         />
         <SignInFailure error={form.failure} />
         <Button label={t('code.verify')} loading={form.isSending} onPress={form.submit} />
-        <Resend {...sent} />
+        <ResendCode resendAt={sent.resendAt} send={() => sendCode(sent.phone)} />
       </Column>
-      {isLocal && <LocalCode {...sent} onUse={enter} />}
+      <LocalCode {...sent} onUse={enter} />
     </Screen>
   );
 }
@@ -115,5 +56,4 @@ export function CodeScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   code: { fontSize: 28, fontWeight: '700', letterSpacing: 10, textAlign: 'center' },
-  start: { alignSelf: 'flex-start' },
 });

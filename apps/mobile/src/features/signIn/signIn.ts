@@ -8,12 +8,20 @@ import { createStore } from '@/lib/store';
 import { serverUrl } from '@/platform/server';
 import { sessionStore } from '@/platform/sessionStore';
 
+export interface SentCode {
+  phone: string;
+  resendAt: number;
+}
+
+export function sentCodeOf({ phone, resendAfterSeconds }: Schemas['CodeSent']): SentCode {
+  return { phone, resendAt: Date.now() + resendAfterSeconds * 1000 };
+}
+
 /** The code that is on its way. It is kept out of the address, since it names a phone number. */
-export const sentCode = createStore<{ phone: string; resendAt: number } | null>(null);
+export const sentCode = createStore<SentCode | null>(null);
 
 export async function sendCode(phone: string): Promise<void> {
-  const sent = await replyOf(client.POST('/auth/code', { body: { phone } }));
-  sentCode.set({ phone: sent.phone, resendAt: Date.now() + sent.resendAfterSeconds * 1000 });
+  sentCode.set(sentCodeOf(await replyOf(client.POST('/auth/code', { body: { phone } }))));
 }
 
 export async function signIn(phone: string, code: string): Promise<void> {

@@ -78,6 +78,7 @@ export const errors = {
     upi_invalid: 'Enter a UPI ID, like name@bank.',
     utr_invalid: 'A UTR has 12 to 22 letters and digits.',
     account_number_invalid: 'An account number has 6 to 20 digits.',
+    account_numbers_differ: 'The two account numbers differ. Check them both.',
     holder_name_invalid: 'Write the name in English letters, as your bank has it.',
     city_invalid: 'Enter the name of a city or town.',
     link_invalid: 'Enter an https link, like example.com/page.',

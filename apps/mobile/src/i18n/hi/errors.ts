@@ -77,6 +77,7 @@ export const errors: Translation<typeof english> = {
     upi_invalid: 'UPI ID डालें, जैसे name@bank।',
     utr_invalid: 'UTR में 12 से 22 अक्षर और अंक होते हैं।',
     account_number_invalid: 'खाता नंबर में 6 से 20 अंक होते हैं।',
+    account_numbers_differ: 'दोनों खाता नंबर अलग हैं। दोनों को जाँच लें।',
     holder_name_invalid: 'नाम अंग्रेज़ी अक्षरों में लिखें, जैसा बैंक में है।',
     city_invalid: 'शहर या कस्बे का नाम लिखें।',
     link_invalid: 'https लिंक डालें, जैसे example.com/page।',

@@ -1,0 +1,53 @@
+import type { Schemas } from '@seedha/api';
+import { router } from 'expo-router';
+import AtSign from 'lucide-react-native/icons/at-sign';
+import Landmark from 'lucide-react-native/icons/landmark';
+import Wallet from 'lucide-react-native/icons/wallet';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDates } from '@/i18n';
+import { Button, Card, Column, IconTile, Notice, Row, space, Text } from '@/ui';
+import { earningsPaths } from './paths';
+import { payoutState } from './PayoutRow';
+
+export const methodIcons = { upi: AtSign, bank: Landmark };
+
+const edit = (): void => router.push(earningsPaths.details);
+
+/** Where the money goes, or the request to say so. */
+export function DetailsCard({ earnings }: { earnings: Schemas['Earnings'] }): ReactNode {
+  const { t } = useTranslation('earnings', { keyPrefix: 'details' });
+  const dates = useDates();
+  const { payoutDetails: details, items } = earnings;
+  const wasRefused = items.some((payout) => payoutState(payout) === 'returned');
+  return (
+    <Card accessibilityLabel={t('title')}>
+      <Row>
+        <IconTile icon={details ? methodIcons[details.method] : Wallet} size={44} />
+        <Column gap="none" grow>
+          <Text variant="strong">{details?.destination ?? t('missing')}</Text>
+          <Text variant="small" tone="muted">
+            {details?.holderName ?? t('missingNote')}
+          </Text>
+        </Column>
+        {details && !wasRefused && (
+          <Button
+            variant="text"
+            label={t('change')}
+            accessibilityLabel={t('changeName')}
+            onPress={edit}
+            style={{ marginRight: -space.sm }}
+          />
+        )}
+      </Row>
+      {details?.heldUntil ? (
+        <Notice
+          tone="attention"
+          message={t('heldUntil', { time: dates.dayAndTime(details.heldUntil) })}
+        />
+      ) : null}
+      {wasRefused && <Notice tone="danger" message={t('refused')} />}
+      {(!details || wasRefused) && <Button label={t(details ? 'correct' : 'add')} onPress={edit} />}
+    </Card>
+  );
+}
