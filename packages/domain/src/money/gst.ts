@@ -36,6 +36,11 @@ export function gstOn(taxablePaise: number, supplierState: StateCode, place: Sta
   };
 }
 
+/** Before the place of supply is known. Exact for whole rupees, and otherwise within a paisa. */
+export function gstEstimate(taxablePaise: number): number {
+  return percentHalfUp(taxablePaise, GST_PERCENT);
+}
+
 const territoriesWithoutLegislature: readonly StateCode[] = ['04', '26', '31', '35', '38', '97'];
 
 export function stateTaxName(state: StateCode): 'SGST' | 'UTGST' {

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, type Tone } from '@/ui';
 
-const tones: Record<ApplicationStatus, Tone> = {
+export const applicationTones: Record<ApplicationStatus, Tone> = {
   applied: 'primary',
   accepted: 'money',
   rejected: 'muted',
@@ -12,5 +12,5 @@ const tones: Record<ApplicationStatus, Tone> = {
 
 export function ApplicationBadge({ status }: { status: ApplicationStatus }): ReactNode {
   const { t } = useTranslation('campaigns');
-  return <Badge label={t(`application.${status}.badge`)} tone={tones[status]} />;
+  return <Badge label={t(`application.${status}.badge`)} tone={applicationTones[status]} />;
 }

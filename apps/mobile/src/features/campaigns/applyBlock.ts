@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '@/api';
 import { useCreator } from '@/session';
 
-export function isClosed(block: ApplyBlock | null): boolean {
+function isClosed(block: ApplyBlock | null): boolean {
   return closedReasons.some((reason) => reason === block);
 }
 

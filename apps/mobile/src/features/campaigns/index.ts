@@ -1,2 +1,3 @@
+export { applicationTones } from './ApplicationBadge';
 export { CampaignCard } from './CampaignCard';
-export { CampaignFacts, Deliverables, Reward } from './terms';
+export { CampaignBrief, Reward } from './terms';

@@ -4,14 +4,14 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDates, useLanguage } from '@/i18n';
-import { Column, Fact, Icon, Row, Text } from '@/ui';
+import { Column, Fact, Icon, Row, Section, Text } from '@/ui';
 
 /** What both sides see of a campaign. */
 type Campaign = Schemas['CampaignCard'] | Schemas['BrandCampaignRow'];
 
 interface RewardProps {
   campaign: Campaign;
-  variant?: 'display' | 'title' | 'strong';
+  variant?: 'display' | 'title' | 'heading';
 }
 
 /** What a creator gets: the amount, or "Barter" with the item, or "Open budget". */
@@ -33,7 +33,7 @@ export function Reward({ campaign, variant = 'title' }: RewardProps): ReactNode 
   );
 }
 
-export function Deliverables({ items }: { items: string[] }): ReactNode {
+function Deliverables({ items }: { items: string[] }): ReactNode {
   return (
     <Column role="list" gap="sm">
       {items.map((item, index) => (
@@ -48,7 +48,7 @@ export function Deliverables({ items }: { items: string[] }): ReactNode {
   );
 }
 
-export function CampaignFacts({ campaign }: { campaign: Campaign }): ReactNode {
+function CampaignFacts({ campaign }: { campaign: Campaign }): ReactNode {
   const { t } = useTranslation(['campaigns', 'common']);
   const language = useLanguage();
   const { day } = useDates();
@@ -65,6 +65,28 @@ export function CampaignFacts({ campaign }: { campaign: Campaign }): ReactNode {
       <Fact label={t('facts.language')}>{t(`languages.${campaign.language}`)}</Fact>
       {city ? <Fact label={t('facts.city')}>{cityName(city, language)}</Fact> : null}
       <Fact label={t('facts.slots')}>{t('facts.slotsFilled', { taken: slotsTaken, slots })}</Fact>
+    </Column>
+  );
+}
+
+/** The work that a campaign asks for, and on what conditions. */
+export function CampaignBrief({ campaign }: { campaign: Campaign & { brief: string } }): ReactNode {
+  const { t } = useTranslation('campaigns');
+  return (
+    <Column gap="xl">
+      {campaign.deliverables.length > 0 && (
+        <Section title={t('deliverables')}>
+          <Deliverables items={campaign.deliverables} />
+        </Section>
+      )}
+      {campaign.brief ? (
+        <Section title={t('brief')}>
+          <Text selectable>{campaign.brief}</Text>
+        </Section>
+      ) : null}
+      <Section title={t('facts.title')}>
+        <CampaignFacts campaign={campaign} />
+      </Section>
     </Column>
   );
 }

@@ -22,7 +22,7 @@ export const campaigns = {
     category: 'Category',
     type: 'Type',
     allCategories: 'All categories',
-    allTypes: 'All types',
+    allTypes: 'All',
     noMatch: 'No campaigns match; clear filters',
     clear: 'Clear filters',
   },
@@ -81,7 +81,7 @@ export const campaigns = {
   },
   newTerms: {
     title: '{{brand}} changed the terms',
-    message: 'The new terms are below. The brand can pick you only after you agree to them.',
+    message: 'This page shows the new ones. The brand can pick you only after you agree to them.',
     agree: 'Agree to new terms',
     agreed: 'You agreed to the new terms',
   },

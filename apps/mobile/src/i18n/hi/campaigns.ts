@@ -25,7 +25,7 @@ export const campaigns: Translation<typeof english> = {
     category: 'कैटेगरी',
     type: 'प्रकार',
     allCategories: 'सभी कैटेगरी',
-    allTypes: 'सभी प्रकार',
+    allTypes: 'सभी',
     noMatch: 'कोई कैंपेन नहीं मिला; फ़िल्टर हटाएँ',
     clear: 'फ़िल्टर हटाएँ',
   },
@@ -84,7 +84,7 @@ export const campaigns: Translation<typeof english> = {
   },
   newTerms: {
     title: '{{brand}} ने शर्तें बदली हैं',
-    message: 'नई शर्तें नीचे हैं। इन्हें मानने के बाद ही ब्रांड आपको चुन पाएगा।',
+    message: 'इस पेज पर नई शर्तें हैं। इन्हें मानने के बाद ही ब्रांड आपको चुन पाएगा।',
     agree: 'नई शर्तें मानें',
     agreed: 'आपने नई शर्तें मान लीं',
   },

@@ -1,0 +1,1 @@
+export { BrandCampaignScreen as default } from '@/features/brandCampaigns/BrandCampaignScreen';

@@ -1,0 +1,1 @@
+export { CampaignListScreen as default } from '@/features/brandCampaigns/CampaignListScreen';

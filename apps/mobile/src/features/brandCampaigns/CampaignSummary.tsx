@@ -1,0 +1,52 @@
+import type { Schemas } from '@seedha/api';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CampaignBrief, Reward } from '@/features/campaigns';
+import { Button, Card, CategoryBadge, Column, Row, Sheet, useIsWide } from '@/ui';
+import { CampaignMoves } from './CampaignMoves';
+import { DeadlineAndSlots } from './CampaignRows';
+import { StatusBadge } from './StatusBadge';
+
+function ViewBrief({ campaign }: { campaign: Schemas['BrandCampaign'] }): ReactNode {
+  const { t } = useTranslation('brandCampaigns');
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <Button variant="text" label={t('viewBrief')} onPress={() => setIsOpen(true)} />
+      <Sheet visible={isOpen} title={campaign.title} onClose={() => setIsOpen(false)}>
+        <CampaignBrief campaign={campaign} />
+      </Sheet>
+    </>
+  );
+}
+
+/** Where a campaign stands, with what can be done to it. */
+export function CampaignSummary({ campaign }: { campaign: Schemas['BrandCampaign'] }): ReactNode {
+  const isWide = useIsWide();
+  const isDraft = campaign.status === 'draft';
+  const Frame = isWide ? Row : Column;
+  const viewBrief = !isDraft && <ViewBrief campaign={campaign} />;
+  return (
+    <Card>
+      <Frame>
+        <Column gap="xs" grow={isWide}>
+          <Row gap="sm" wrap>
+            <StatusBadge campaign={campaign} />
+            <CategoryBadge category={campaign.category} />
+            {!isWide && <Column style={{ marginLeft: 'auto', margin: -12 }}>{viewBrief}</Column>}
+          </Row>
+          <Column gap="none">
+            <Reward campaign={campaign} />
+            <DeadlineAndSlots campaign={campaign} />
+          </Column>
+        </Column>
+        {(isWide || campaign.moves.length > 0) && (
+          <Row gap="sm" wrap>
+            {isWide && viewBrief}
+            <CampaignMoves campaign={campaign} />
+          </Row>
+        )}
+      </Frame>
+    </Card>
+  );
+}

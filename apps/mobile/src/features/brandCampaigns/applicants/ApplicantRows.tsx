@@ -1,0 +1,97 @@
+import type { Schemas } from '@seedha/api';
+import { formatCount, formatRupees, type CampaignType } from '@seedha/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card, Column, DataTable, Row, Text, type PagedQuery } from '@/ui';
+import { ApplicantMoves, CreatorLine, type ApplicantMovesProps } from './parts';
+
+type Applicant = Schemas['Applicant'];
+
+interface Figure {
+  title: string;
+  of: (applicant: Applicant) => string;
+}
+
+/** What a brand compares applicants by. */
+function useFigures(type: CampaignType): Figure[] {
+  const { t } = useTranslation(['brandCampaigns', 'campaigns', 'creatorProfile']);
+  return [
+    { title: t('creatorProfile:followers'), of: ({ creator }) => formatCount(creator.followers) },
+    {
+      title: t('creatorProfile:engagement'),
+      of: ({ creator: { engagementPercent } }) =>
+        engagementPercent === null
+          ? t('creatorProfile:noEngagement')
+          : `${engagementPercent.toFixed(1)}%`,
+    },
+    {
+      title: t(type === 'open' ? 'inbox.quote' : 'inbox.amount'),
+      of: ({ offer }) =>
+        type === 'barter' ? t('campaigns:types.barter') : formatRupees(offer.amountPaise),
+    },
+  ];
+}
+
+type ApplicantCardProps = ApplicantMovesProps & { type: CampaignType };
+
+export function ApplicantCard({ applicant, type, onDecide }: ApplicantCardProps): ReactNode {
+  return (
+    <Card accessibilityLabel={applicant.creator.name}>
+      <CreatorLine creator={applicant.creator} />
+      <Row align="flex-start" gap="sm">
+        {useFigures(type).map(({ title, of }) => (
+          <Column key={title} gap="none" grow>
+            <Text variant="caption" tone="muted">
+              {title}
+            </Text>
+            <Text variant="strong">{of(applicant)}</Text>
+          </Column>
+        ))}
+      </Row>
+      {applicant.note ? <Text variant="small">{applicant.note}</Text> : null}
+      <ApplicantMoves applicant={applicant} onDecide={onDecide} />
+    </Card>
+  );
+}
+
+interface ApplicantTableProps extends Omit<ApplicantCardProps, 'applicant'> {
+  query: PagedQuery<Applicant>;
+  empty: ReactNode;
+}
+
+export function ApplicantTable({ type, onDecide, ...table }: ApplicantTableProps): ReactNode {
+  const { t } = useTranslation('brandCampaigns');
+  return (
+    <DataTable<Applicant>
+      {...table}
+      label={t('columns.applicants')}
+      columns={[
+        {
+          title: t('inbox.creator'),
+          flex: 3,
+          render: ({ creator, note }) => (
+            <Column gap="xs" style={{ alignSelf: 'stretch' }}>
+              <CreatorLine creator={creator} />
+              {note ? <Text variant="small">{note}</Text> : null}
+            </Column>
+          ),
+        },
+        ...useFigures(type).map(({ title, of }) => ({
+          title,
+          align: 'right' as const,
+          render: (applicant: Applicant) => (
+            <Text variant="label" align="right" style={{ fontVariant: ['tabular-nums'] }}>
+              {of(applicant)}
+            </Text>
+          ),
+        })),
+        {
+          title: t('inbox.decision'),
+          width: 220,
+          align: 'right',
+          render: (applicant) => <ApplicantMoves applicant={applicant} onDecide={onDecide} />,
+        },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,35 @@
+import { appPaths } from '@seedha/api';
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { api } from '@/api';
+import { useBrand } from '@/session';
+import { QueryState, Screen } from '@/ui';
+import { Editor } from './Editor';
+
+export function NewCampaignScreen(): ReactNode {
+  const brand = useBrand();
+  if (!brand.can.includes('manageCampaigns')) return <Redirect href={appPaths.brandCampaigns} />;
+  return <Editor key={brand.id} brandId={brand.id} />;
+}
+
+export function EditCampaignScreen(): ReactNode {
+  const { t } = useTranslation('brandCampaigns');
+  const { campaignId } = useLocalSearchParams<{ campaignId: string }>();
+  const query = api.useQuery(
+    'get',
+    '/campaigns/{campaignId}/editable',
+    { params: { path: { campaignId } } },
+    // A form that started from a cached copy would undo a teammate's changes.
+    { gcTime: 0 },
+  );
+  const campaign = query.data;
+  const page = appPaths.applicants(campaignId);
+  if (campaign?.moves.includes('edit'))
+    return <Editor brandId={campaign.brandId} campaign={campaign} />;
+  return (
+    <Screen title={t('editor.editTitle')} back={page} width="full">
+      <QueryState query={query}>{() => <Redirect href={page} />}</QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,43 @@
+import type { Schemas } from '@seedha/api';
+import { client, errorCode, replyOf } from '@/api';
+import { forItsType, type EditorValues } from './values';
+
+export interface EditorTarget {
+  brandId: string;
+  /** Left out for a new campaign. */
+  campaign?: Schemas['BrandCampaign'];
+}
+
+type Outcome = 'draft' | 'updated' | 'published' | 'brand_under_review' | 'brand_rejected';
+
+/** A brand that may not publish yet has still saved its draft, so that is an outcome and no failure. */
+async function publish(campaignId: string): Promise<Outcome> {
+  try {
+    await client.POST('/campaigns/{campaignId}/publish', { params: { path: { campaignId } } });
+    return 'published';
+  } catch (error) {
+    const code = errorCode(error);
+    if (code === 'brand_under_review' || code === 'brand_rejected') return code;
+    throw error;
+  }
+}
+
+export async function saveCampaign(
+  { brandId, campaign }: EditorTarget,
+  values: EditorValues,
+  requestKey: string,
+): Promise<{ id: string; outcome: Outcome }> {
+  const { goesLive, ...body } = forItsType(values);
+  const { id } =
+    campaign ??
+    (await replyOf(
+      client.POST('/brands/{brandId}/campaigns', {
+        params: { path: { brandId } },
+        body: { ...body, requestKey },
+      }),
+    ));
+  // A retried create answers with the first try's draft, which lacks whatever was typed since.
+  await client.PUT('/campaigns/{campaignId}', { params: { path: { campaignId: id } }, body });
+  if (campaign?.status === 'live') return { id, outcome: 'updated' };
+  return { id, outcome: goesLive ? await publish(id) : 'draft' };
+}

@@ -1,0 +1,87 @@
+import { campaignRequest, type Schemas } from '@seedha/api';
+import {
+  addDays,
+  cityName,
+  formatRupees,
+  publishingGaps,
+  termsDiffer,
+  type CampaignTerms,
+  type Language,
+} from '@seedha/domain';
+import type { DefaultValues } from 'react-hook-form';
+import { z } from 'zod';
+import { today } from '@/i18n';
+
+const suggestedDaysToApply = 14;
+
+const editorFields = campaignRequest.extend({ goesLive: z.boolean() });
+export type EditorValues = z.input<typeof editorFields>;
+
+function termsOf<Parsed extends z.output<typeof editorFields>>(
+  parsed: Parsed,
+): Parsed & CampaignTerms {
+  return { ...parsed, budgetPaise: parsed.budget };
+}
+
+/** The form remembers what was typed for another type of campaign, but neither checks nor sends it. */
+export function forItsType(values: EditorValues): EditorValues {
+  return {
+    ...values,
+    budget: values.type === 'paid' ? values.budget : null,
+    barterItem: values.type === 'barter' ? values.barterItem : null,
+  };
+}
+
+export const editorSchema = z
+  .custom<EditorValues>()
+  .transform(forItsType)
+  .pipe(
+    editorFields.superRefine(
+      (parsed, context) => {
+        for (const { field, code } of parsed.goesLive ? publishingGaps(termsOf(parsed)) : [])
+          context.addIssue({ code: 'custom', path: [field], message: code });
+      },
+      // Also when other fields fail, so that one try shows everything that is missing.
+      { when: () => true },
+    ),
+  );
+
+export function changesTerms(campaign: CampaignTerms, values: EditorValues): boolean {
+  const parsed = editorFields.safeParse(forItsType(values)).data;
+  return parsed !== undefined && termsDiffer(campaign, termsOf(parsed));
+}
+
+export function blankValues(): DefaultValues<EditorValues> {
+  return {
+    title: '',
+    brief: '',
+    type: 'paid',
+    deliverables: [''],
+    language: 'any',
+    deadline: addDays(today(), suggestedDaysToApply),
+    daysToDeliver: 7,
+    slots: 1,
+    minFollowers: 0,
+    goesLive: false,
+  };
+}
+
+export function valuesOf(campaign: Schemas['BrandCampaign'], language: Language): EditorValues {
+  const { budgetPaise, deliverables, city } = campaign;
+  return {
+    title: campaign.title,
+    brief: campaign.brief,
+    category: campaign.category,
+    type: campaign.type,
+    budget: budgetPaise === null ? '' : formatRupees(budgetPaise).replace('₹', ''),
+    barterItem: campaign.barterItem,
+    deliverables: deliverables.length > 0 ? deliverables : [''],
+    minFollowers: campaign.minFollowers,
+    city: city && cityName(city, language),
+    language: campaign.language,
+    deadline: campaign.deadline,
+    daysToDeliver: campaign.daysToDeliver,
+    slots: campaign.slots,
+    goesLive: campaign.status === 'live',
+  };
+}
