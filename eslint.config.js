@@ -12,6 +12,7 @@ const SERVER_FEATURES = [
   'notifications',
   'creators',
   'brands',
+  'discovery',
   'campaigns',
   'deals',
   'billing',

@@ -14,6 +14,7 @@ await generate({
   customImports: {
     Category: '@seedha/domain',
     Language: '@seedha/domain',
+    RecentPost: '@seedha/domain',
     StateCode: '@seedha/domain',
   },
   overrides: {
@@ -23,6 +24,7 @@ await generate({
       'creators.languages': 'Language[]',
       'invoices.place_of_supply': 'StateCode',
       'notifications.facts': 'object',
+      'instagram_links.recent_posts': 'ColumnType<RecentPost[], string | undefined, string>',
       'organisations.state': 'StateCode',
     },
   },

@@ -8,15 +8,18 @@ import {
 } from '@nestjs/common';
 import { NestFactory } from '@nestjs/core';
 import type { NestFastifyApplication } from '@nestjs/platform-fastify';
+import { ChatModule } from './features/chat';
+import { DiscoveryModule } from './features/discovery';
 import { OverviewModule } from './features/overview';
+import { ReferralsModule } from './features/referrals';
 import { createAdapter } from './platform/http/adapter';
 import { serveApiDocs } from './platform/http/api-docs';
 import { ProblemFilter } from './platform/http/problem.filter';
 import { serveSites } from './platform/http/sites';
 import { PlatformModule, type Platform } from './platform/platform.module';
 
-/** `overview` is the last feature, and brings in all that it reads from. */
-@Module({ imports: [OverviewModule] })
+/** Each of these brings in the earlier features that it builds on. */
+@Module({ imports: [DiscoveryModule, ChatModule, ReferralsModule, OverviewModule] })
 class AppModule {}
 
 const NEST_OPTIONS: Pick<NestApplicationOptions, 'logger' | 'abortOnError' | 'bodyParser'> = {

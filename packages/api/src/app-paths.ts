@@ -7,6 +7,11 @@ export const appPaths = {
   instagramDone: '/instagram/done',
   deal: (dealId: string): string => `/deals/${dealId}`,
 
+  chats: '/chats',
+  chat: (threadId: string): string => `/chats/${threadId}`,
+  referrals: '/referrals',
+  invite: (code: string): string => `/invite/${code}`,
+
   feed: '/campaigns',
   campaign: (campaignId: string): string => `/campaigns/${campaignId}`,
   work: '/work',
@@ -17,6 +22,10 @@ export const appPaths = {
   newCampaign: '/brand/campaigns/new',
   applicants: (campaignId: string): string => `/brand/campaigns/${campaignId}`,
   editCampaign: (campaignId: string): string => `/brand/campaigns/${campaignId}/edit`,
+  creatorSearch: '/brand/creators',
+  creator: (creatorId: string): string => `/brand/creators/${creatorId}`,
+  shortlists: '/brand/shortlists',
+  shortlist: (shortlistId: string): string => `/brand/shortlists/${shortlistId}`,
   brandDeals: '/brand/deals',
   billing: '/billing',
   payment: (paymentId: string): string => `/payments/${paymentId}`,

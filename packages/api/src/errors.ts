@@ -52,6 +52,9 @@ export const errors = {
   deal_moved_on: [409, 'The deal has moved on; look again'],
   draft_outdated: [409, 'A newer draft has arrived; look again'],
 
+  shortlist_limit_reached: [409, 'This brand has as many shortlists as it may'],
+  chat_needs_application: [403, 'Apply to one of this brand’s campaigns first'],
+
   nothing_to_pay: [409, 'One of these deals is not waiting for payment'],
   mixed_organisations: [422, 'One payment covers deals of one organisation only'],
   code_required: [403, 'Changing payout details takes a fresh code'],

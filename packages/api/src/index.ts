@@ -7,3 +7,6 @@ export * from './requests/campaigns';
 export * from './requests/creators';
 export * from './requests/deals';
 export * from './requests/identity';
+export * from './requests/chat';
+export * from './requests/discovery';
+export * from './live';

@@ -1,6 +1,7 @@
 import type { IstDay } from './calendar';
 import type { Verification } from './creators';
 import type { FieldProblem } from './inputs/problems';
+import type { Category, Language } from './product';
 
 export const campaignTypes = ['paid', 'barter', 'open'] as const;
 export type CampaignType = (typeof campaignTypes)[number];
@@ -98,4 +99,20 @@ export function acceptBlock(
 ): 'campaign_full' | 'offer_not_agreed' | null {
   if (campaign.slotsTaken >= campaign.slots) return 'campaign_full';
   return offer.agreed ? null : 'offer_not_agreed';
+}
+
+export const fits = ['category', 'city', 'language'] as const;
+export type Fit = (typeof fits)[number];
+
+/** In which ways a campaign suits a creator. The feed ranks by these, and says so. */
+export function fitOf(
+  campaign: { category: Category; city: string | null; language: Language | 'any' },
+  creator: { categories: Category[]; city: string; languages: Language[] },
+): Fit[] {
+  const holds = {
+    category: creator.categories.includes(campaign.category),
+    city: creator.city === campaign.city,
+    language: campaign.language !== 'any' && creator.languages.includes(campaign.language),
+  };
+  return fits.filter((fit) => holds[fit]);
 }

@@ -11,6 +11,11 @@ export interface PostCounts {
   comments: number;
 }
 
+export interface RecentPost extends PostCounts {
+  imageUrl: string | null;
+  permalink: string | null;
+}
+
 /** Likes and comments per post as a percentage of followers, or null with nothing to go on. */
 export function engagementPercent(
   newestFirst: readonly PostCounts[],

@@ -17,3 +17,5 @@ export * from './money/statuses';
 export * from './permissions';
 export * from './product';
 export * from './money/words';
+export * from './search';
+export * from './referrals';

@@ -5,6 +5,7 @@ export const limits = {
   jsonBytes: MB,
   pageRows: 100,
   logoBytes: 2 * MB,
+  chatImageBytes: 10 * MB,
   imagePixels: 50_000_000,
   draftFileBytes: 200 * MB,
   draftFiles: 10,
@@ -13,6 +14,7 @@ export const limits = {
   titleChars: 120,
   briefChars: 3000,
   captionChars: 2200,
+  messageChars: 4000,
   noteChars: 1000,
   bioChars: 300,
   addressChars: 300,
@@ -26,4 +28,6 @@ export const limits = {
   maxDealPaise: 5_00_00_000_00,
   brandsPerAgency: 500,
   bulkRows: 500,
+  shortlistsPerBrand: 100,
+  newChatsPerDay: 500,
 } as const;

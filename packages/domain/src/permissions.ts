@@ -12,6 +12,8 @@ const permissions = {
   view: ['owner', 'manager', 'viewer'],
   manageCampaigns: ['owner', 'manager'],
   manageDeals: ['owner', 'manager'],
+  shortlist: ['owner', 'manager'],
+  chat: ['owner', 'manager'],
   viewBilling: ['owner', 'manager', 'viewer', 'finance'],
   pay: ['owner', 'manager', 'finance'],
   editBrand: ['owner'],

@@ -15,6 +15,7 @@ export const newMe: Schemas['Me'] = {
   agency: null,
   workspaces: [],
   unreadNotifications: 0,
+  unreadChats: [],
 };
 
 export const creator: Schemas['OwnCreatorProfile'] = {

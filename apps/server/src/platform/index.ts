@@ -22,3 +22,7 @@ export { isSameSecret, Secrets } from './secrets';
 export { SETTINGS, type Settings } from './settings';
 export { Signal } from './signal';
 export { Storage } from './storage/storage';
+export { Live } from './live';
+export { matchesPrefixes, wordVector, prefixQuery } from './database/words';
+export { readRankedCursor, rankedCursor, rowsToRead } from './database/paging';
+export { sendProblem } from './http/problem.filter';

@@ -3,6 +3,7 @@ import { Clock } from './clock';
 import { CONNECTION, Database, type Connection } from './database/database';
 import { HealthController } from './http/health.controller';
 import { Jobs } from './jobs/jobs';
+import { Live } from './live';
 import { LOG, type Log } from './log';
 import { RateLimiter } from './rate-limiter';
 import { Secrets } from './secrets';
@@ -31,6 +32,7 @@ export class PlatformModule {
       { provide: Clock, useValue: clock },
       { provide: LOG, useValue: log },
       Jobs,
+      Live,
       RateLimiter,
     ];
     return { module: PlatformModule, global: true, providers, exports: providers };

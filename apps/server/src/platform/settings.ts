@@ -1,5 +1,5 @@
 import { resolve } from 'node:path';
-import { gstinInput, product } from '@seedha/domain';
+import { dealAmountInput, gstinInput, product } from '@seedha/domain';
 import { z } from 'zod';
 import { OperatorError } from './operator-error';
 
@@ -20,6 +20,7 @@ const schema = z.object({
   DATABASE_POOL_SIZE: count.min(1).default(10),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('warn'),
   CODES_PER_ADDRESS_PER_HOUR: count.min(1).default(1000),
+  REFERRAL_REWARD: dealAmountInput.prefault('500'),
   SUPPLIER_NAME: z.string().default(`${product.name} Marketplace LLP (made up)`),
   SUPPLIER_ADDRESS: z.string().default('12 Sample Road, Indiranagar, Bengaluru 560038'),
   SUPPLIER_GSTIN: gstinInput.prefault('29ZZZFT7305Q1ZT'),

@@ -26,6 +26,7 @@ export type CampaignFields = Json<ApiPaths['/brands/{brandId}/campaigns']['post'
 export interface SignUp {
   phone?: string;
   language?: Language;
+  referralCode?: string;
 }
 
 /** A member of a brand's team, acting for that brand. */
@@ -61,10 +62,13 @@ export class Actors {
 
   async user(
     role: UserRole | null,
-    { phone = randomPhone(), language }: SignUp = {},
+    { phone = randomPhone(), language, referralCode }: SignUp = {},
   ): Promise<Person> {
     const person = await signIn(this.site, phone, { language });
-    if (role) await person.api.PUT('/me/role', { body: { role, consent: true, adult: true } });
+    if (role)
+      await person.api.PUT('/me/role', {
+        body: { role, consent: true, adult: true, referralCode },
+      });
     return person;
   }
 
@@ -72,11 +76,12 @@ export class Actors {
   async creator({
     phone,
     language,
+    referralCode,
     instagram = {},
     ...profile
   }: SignUp &
     Partial<CreatorFields> & { instagram?: Partial<MadeUpAccount> | null } = {}): Promise<Person> {
-    const creator = await this.user('creator', { phone, language });
+    const creator = await this.user('creator', { phone, language, referralCode });
     await creator.api.PUT('/me/creator', {
       body: {
         name: 'Asha Verma',
@@ -109,6 +114,7 @@ export class Actors {
   async brand({
     phone,
     language,
+    referralCode,
     owner,
     review = 'approved',
     ...profile
@@ -117,7 +123,7 @@ export class Actors {
       owner?: Person;
       review?: 'pending' | 'approved';
     } = {}): Promise<BrandPerson> {
-    const person = owner ?? (await this.user('brand', { phone, language }));
+    const person = owner ?? (await this.user('brand', { phone, language, referralCode }));
     const billing = {
       legalName: 'Masala Mill Foods LLP',
       address: '4 Market Road, Mumbai 400001',

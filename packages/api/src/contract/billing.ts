@@ -66,7 +66,11 @@ export const earningsTotals = z.object({
 
 const earnings = pageOf(
   payout
-    .extend({ dealId: uuid, campaignTitle: z.string(), brand: brandCard })
+    .extend({
+      dealId: uuid.nullable().describe('Null for a referral reward, as are the title and brand.'),
+      campaignTitle: z.string().nullable(),
+      brand: brandCard.nullable(),
+    })
     .meta({ id: 'EarningsRow' }),
 )
   .extend({

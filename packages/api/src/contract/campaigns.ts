@@ -5,12 +5,14 @@ import {
   campaignStatuses,
   campaignTypes,
   closedReasons,
+  fits,
 } from '@seedha/domain';
 import { z } from 'zod';
 import { applyRequest, campaignRequest } from '../requests/campaigns';
 import { version } from '../requests/common';
 import { brandCard } from './brands';
-import { category, created, day, pageOf, pageQuery, paise, uuid } from './common';
+import { category, created, day, pageOf, pageQuery, paise, rankedPageQuery, uuid } from './common';
+import { searchText } from '../requests/discovery';
 import { endpoints } from './endpoint';
 
 const campaignSummary = z.object({
@@ -48,6 +50,9 @@ export const offer = terms
 export const campaignCard = campaignSummary
   .extend({
     brand: brandCard,
+    fit: z
+      .array(z.enum(fits))
+      .describe('Why it ranks where it does: what it has in common with me.'),
     applyBlock: z.enum(applyBlocks).nullable().describe('Why I cannot apply; null if I can.'),
     applicationStatus: z.enum(applicationStatuses).nullable(),
   })
@@ -73,8 +78,9 @@ export const campaignsApi = endpoints({
   getFeed: {
     method: 'get',
     path: '/campaigns',
-    summary: 'Campaigns that take applications, newest first',
-    query: pageQuery.extend({
+    summary: 'Live campaigns, those that suit me best first, and newest first among equals',
+    query: rankedPageQuery.extend({
+      q: searchText.optional().describe('Words in Hindi or English.'),
       category: category.optional(),
       type: z.enum(campaignTypes).optional(),
     }),

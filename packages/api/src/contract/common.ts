@@ -18,6 +18,15 @@ export const pageQuery = z.object({
   limit: z.coerce.number().int().min(1).max(limits.pageRows).default(20),
 });
 
+/** For lists in order of some figure, whose cursor is that figure and an id. */
+export const rankedPageQuery = pageQuery.extend({
+  cursor: z
+    .string()
+    .regex(/^-?\d{1,10}(\.\d{1,2})?_[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/)
+    .optional()
+    .describe('The `nextCursor` of the page before.'),
+});
+
 export function pageOf<T extends z.ZodType>(
   item: T,
 ): z.ZodObject<{ items: z.ZodArray<T>; nextCursor: z.ZodNullable<z.ZodString> }> {

@@ -21,7 +21,7 @@ export const filesApi = endpoints({
     method: 'post',
     path: '/files',
     summary:
-      'Check a finished tus upload (POST /uploads, with `purpose` metadata: logo or draft) and keep it as a file',
+      'Check a finished tus upload (POST /uploads, with `purpose` metadata: logo, draft or chat) and keep it as a file',
     body: z.object({ uploadId: id.describe('The last part of the upload’s address.') }),
     reply: media,
   },

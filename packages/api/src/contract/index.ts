@@ -1,12 +1,15 @@
 import { billingApi } from './billing';
 import { brandsApi } from './brands';
 import { campaignsApi } from './campaigns';
+import { chatApi } from './chat';
 import { creatorsApi } from './creators';
 import { dealsApi } from './deals';
+import { discoveryApi } from './discovery';
 import { filesApi } from './files';
 import { identityApi } from './identity';
 import { notificationsApi } from './notifications';
 import { overviewApi } from './overview';
+import { referralsApi } from './referrals';
 
 export { pathParameters, type Access, type Endpoint, type Endpoints } from './endpoint';
 
@@ -17,8 +20,11 @@ export const api = {
   notifications: notificationsApi,
   creators: creatorsApi,
   brands: brandsApi,
+  discovery: discoveryApi,
   campaigns: campaignsApi,
   deals: dealsApi,
   billing: billingApi,
+  chat: chatApi,
+  referrals: referralsApi,
   overview: overviewApi,
 };

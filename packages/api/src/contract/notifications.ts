@@ -6,7 +6,7 @@ const notification = z
   .object({
     id: uuid,
     kind: z.string(),
-    topic: z.enum(['account', 'application', 'deal', 'money']),
+    topic: z.enum(['account', 'application', 'deal', 'money', 'chat']),
     title: z.string().describe('In the account’s language.'),
     body: z.string(),
     targetPath: z.string().describe('The screen that it opens.'),
@@ -19,6 +19,12 @@ const notification = z
   .meta({ id: 'Notification' });
 
 export const notificationsApi = endpoints({
+  registerPushToken: {
+    method: 'put',
+    path: '/me/push-token',
+    summary: 'Send this session’s alerts to a device, until it signs out',
+    body: z.object({ token: z.string().regex(/^[\x21-\x7e]{1,300}$/) }),
+  },
   listNotifications: {
     method: 'get',
     path: '/notifications',

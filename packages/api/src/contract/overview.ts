@@ -15,6 +15,9 @@ const me = z
     creator: ownCreatorProfile.nullable(),
     agency: agency.nullable().describe('The agency that I own.'),
     workspaces: z.array(workspace),
+    unreadChats: z
+      .array(z.object({ brandId: uuid.nullable(), count: z.int() }))
+      .describe('Threads with unread messages, by workspace; null stands for my own as a creator.'),
     unreadNotifications: z.int().describe('Counted up to 100.'),
   })
   .meta({ id: 'Me' });

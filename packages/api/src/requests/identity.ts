@@ -1,4 +1,12 @@
-import { codeInput, languages, phoneInput, problem, userRoles } from '@seedha/domain';
+import {
+  codeInput,
+  languages,
+  orBlank,
+  phoneInput,
+  problem,
+  referralCodeInput,
+  userRoles,
+} from '@seedha/domain';
 import { z } from 'zod';
 import { name } from './common';
 
@@ -17,6 +25,7 @@ export const chooseRoleRequest = z.object({
   role: z.enum(userRoles),
   consent: agreed,
   adult: agreed,
+  referralCode: orBlank(referralCodeInput),
 });
 
 export const accountRequest = z.object({

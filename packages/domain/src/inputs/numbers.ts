@@ -46,11 +46,20 @@ export const dealAmountInput: Input<number> = rupeesInput.pipe(
     .max(limits.maxDealPaise, problem('amount_too_large')),
 );
 
-/** A whole number, given as one or typed as `10k` or `1,00,000`. */
-export function countInput(min: number, max: number): z.ZodType<number, string | number> {
-  return z
-    .union([z.string(), z.number()])
-    .transform(String)
-    .pipe(typedInput('count_invalid', (text) => readQuantity(text, 0)))
-    .pipe(z.number().min(min).max(max));
+/** A whole number, typed as `10k` or `1,00,000`. */
+export function typedCountInput(min: number, max: number): Input<number> {
+  return typedInput('count_invalid', (text) => readQuantity(text, 0)).pipe(
+    z.number().min(min).max(max),
+  );
 }
+
+/** The same, or given as a number. */
+export function countInput(min: number, max: number): z.ZodType<number, string | number> {
+  return z.union([z.string(), z.number()]).transform(String).pipe(typedCountInput(min, max));
+}
+
+/** `3.5` or `3.5%`, from 0 to 100. */
+export const percentInput: Input<number> = typedInput('percent_invalid', (text) => {
+  const number = /^(\d{1,3}(?:\.\d{1,2})?) ?%?$/.exec(text)?.[1];
+  return number !== undefined && Number(number) <= 100 ? Number(number) : undefined;
+});

@@ -29,6 +29,9 @@ export const inputProblems = [
   'state_differs_from_gstin',
   'must_agree',
   'file_or_link_required',
+  'percent_invalid',
+  'name_taken',
+  'referral_code_invalid',
 ] as const;
 export type InputProblem = (typeof inputProblems)[number];
 

@@ -2,11 +2,12 @@ import { appPaths, type Schemas } from '@seedha/api';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
+import Gift from 'lucide-react-native/icons/gift';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDates } from '@/i18n';
-import { Avatar, Badge, Card, Column, Money, Row, Text } from '@/ui';
+import { Avatar, Badge, Card, Column, IconTile, Money, Row, Text } from '@/ui';
 
 const looks = {
   sent: { icon: CircleCheck, tone: 'money' },
@@ -26,11 +27,15 @@ export function PayoutRow({ payout }: { payout: Schemas['EarningsRow'] }): React
   const day = useDates().day(sentAt ?? createdAt);
   const state = payoutState(payout);
   return (
-    <Card href={appPaths.deal(payout.dealId)}>
+    <Card href={payout.dealId ? appPaths.deal(payout.dealId) : appPaths.referrals}>
       <Row align="flex-start">
-        <Avatar kind="brand" name={brand.name} url={brand.logoUrl} size={44} />
+        {brand ? (
+          <Avatar kind="brand" name={brand.name} url={brand.logoUrl} size={44} />
+        ) : (
+          <IconTile icon={Gift} tone="money" />
+        )}
         <Column gap="none" grow>
-          <Text variant="strong">{brand.name}</Text>
+          <Text variant="strong">{brand?.name ?? t('referralReward')}</Text>
           <Text variant="small" tone="muted" numberOfLines={2}>
             {campaignTitle}
           </Text>

@@ -2,6 +2,7 @@ import type { Schemas } from '@seedha/api';
 import Handshake from 'lucide-react-native/icons/handshake';
 import IndianRupee from 'lucide-react-native/icons/indian-rupee';
 import Megaphone from 'lucide-react-native/icons/megaphone';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,6 +15,7 @@ const topics = {
   account: { icon: UserRound, tone: 'primary' },
   application: { icon: Megaphone, tone: 'primary' },
   deal: { icon: Handshake, tone: 'attention' },
+  chat: { icon: MessageCircle, tone: 'primary' },
   money: { icon: IndianRupee, tone: 'money' },
 } as const;
 

@@ -8,6 +8,7 @@ export const earnings = {
     message: 'When a brand pays for your work, the whole amount shows up here.',
     action: 'Find a campaign',
   },
+  referralReward: 'Referral reward',
   payout: {
     sent: { label: 'Sent', why: '{{day}}, to {{destination}}' },
     bank: { label: 'On its way', why: 'The bank is sending it.' },

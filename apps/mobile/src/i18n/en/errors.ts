@@ -54,6 +54,8 @@ export const errors = {
     application_decided: 'This application was already decided or withdrawn.',
     deal_moved_on: 'This deal has just changed. Take another look.',
     draft_outdated: 'A newer draft has arrived. Look at it first.',
+    shortlist_limit_reached: 'You have as many shortlists as a brand can. Delete one first.',
+    chat_needs_application: 'Apply to one of this brand’s campaigns first.',
     nothing_to_pay: 'This isn’t waiting for payment any more.',
     mixed_organisations: 'Pay each business’s deals separately.',
     code_required: 'Enter the code we sent to change your payout details.',
@@ -85,6 +87,9 @@ export const errors = {
     date_past: 'Choose today or a later day.',
     state_differs_from_gstin: 'The GSTIN belongs to another state.',
     must_agree: 'Tick this to continue.',
+    percent_invalid: 'Enter a percentage, such as 3.5.',
+    name_taken: 'You already have one with this name.',
+    referral_code_invalid: 'We don’t know this code. Check it, or leave it empty.',
     file_or_link_required: 'Add a file or a link.',
   } satisfies Record<InputProblem, string>,
 } as const;

@@ -11,6 +11,7 @@ export const earnings: Translation<typeof english> = {
     message: 'ब्रांड के पेमेंट करते ही पूरी रकम यहाँ दिखेगी।',
     action: 'कैंपेन खोजें',
   },
+  referralReward: 'रेफ़रल का इनाम',
   payout: {
     sent: { label: 'भेज दिए', why: '{{day}} को {{destination}} पर' },
     bank: { label: 'रास्ते में', why: 'बैंक पैसे भेज रहा है।' },

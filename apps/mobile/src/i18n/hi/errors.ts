@@ -53,6 +53,8 @@ export const errors: Translation<typeof english> = {
     application_decided: 'इस आवेदन पर फ़ैसला हो चुका है, या यह वापस ले लिया गया है।',
     deal_moved_on: 'इस डील में अभी बदलाव हुआ है। एक बार फिर देख लें।',
     draft_outdated: 'नया ड्राफ़्ट आ गया है। पहले उसे देख लें।',
+    shortlist_limit_reached: 'इससे ज़्यादा शॉर्टलिस्ट नहीं बन सकतीं। पहले कोई एक हटाएँ।',
+    chat_needs_application: 'पहले इस ब्रांड के किसी कैंपेन में अप्लाई करें।',
     nothing_to_pay: 'इसका पेमेंट अब बाकी नहीं है।',
     mixed_organisations: 'हर कंपनी की डील का पेमेंट अलग-अलग करें।',
     code_required: 'पेआउट की जानकारी बदलने के लिए भेजा गया कोड डालें।',
@@ -84,6 +86,9 @@ export const errors: Translation<typeof english> = {
     date_past: 'आज की या आगे की तारीख चुनें।',
     state_differs_from_gstin: 'यह GSTIN किसी और राज्य का है।',
     must_agree: 'आगे बढ़ने के लिए इसे टिक करें।',
+    percent_invalid: 'प्रतिशत लिखें, जैसे 3.5',
+    name_taken: 'यह नाम पहले से इस्तेमाल में है।',
+    referral_code_invalid: 'यह कोड नहीं मिला। इसे जाँचें या खाली छोड़ दें।',
     file_or_link_required: 'कोई फ़ाइल या लिंक जोड़ें।',
   },
 };

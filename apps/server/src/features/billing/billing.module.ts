@@ -1,5 +1,5 @@
 import { Module } from '@nestjs/common';
-import { CreatorsModule } from '../creators';
+
 import { DealsModule } from '../deals';
 import { FilesModule } from '../files';
 import { IdentityModule } from '../identity';
@@ -20,7 +20,7 @@ import { PayoutDetails } from './payouts/payout-details.service';
 import { Payouts } from './payouts/payouts.service';
 
 @Module({
-  imports: [IdentityModule, FilesModule, NotificationsModule, CreatorsModule, DealsModule],
+  imports: [IdentityModule, FilesModule, NotificationsModule, DealsModule],
   controllers: [InvoicesController, PaymentsController, EarningsController],
   providers: [
     Ledger,
@@ -35,6 +35,6 @@ import { Payouts } from './payouts/payouts.service';
     PayoutDetails,
     Earnings,
   ],
-  exports: [Invoicing, Earnings],
+  exports: [Invoicing, Earnings, Payouts],
 })
 export class BillingModule {}

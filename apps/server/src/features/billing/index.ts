@@ -10,3 +10,4 @@ export {
 } from './payment-gateway';
 export { paymentOfDeal } from './payments/payment-summary';
 export { Earnings } from './payouts/earnings.service';
+export { Payouts } from './payouts/payouts.service';

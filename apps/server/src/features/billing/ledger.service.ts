@@ -5,14 +5,15 @@ type Entry = Row<'ledger'>;
 
 /** Every way in which money moves: the event that it belongs to, the account debited, the account credited. */
 const movements = {
-  creatorEarned: ['invoice', 'receivable', 'creator_payable'],
+  creatorEarned: ['invoice', 'receivable', 'payouts_due'],
   gstCharged: ['invoice', 'receivable', 'gst_payable'],
   moneyReceived: ['receipt', 'cash', 'unallocated'],
   invoiceSettled: ['settlement', 'unallocated', 'receivable'],
   refundOwed: ['refund_due', 'unallocated', 'refunds_due'],
   refundSent: ['refund', 'refunds_due', 'cash'],
-  payoutSent: ['payout', 'creator_payable', 'cash'],
-  payoutReturned: ['payout_reversal', 'cash', 'creator_payable'],
+  rewardGranted: ['reward', 'rewards_expense', 'payouts_due'],
+  payoutSent: ['payout', 'payouts_due', 'cash'],
+  payoutReturned: ['payout_reversal', 'cash', 'payouts_due'],
 } satisfies Record<string, [Entry['event'], Entry['debit'], Entry['credit']]>;
 
 /** `sourceId` is the row that caused it. The ledger takes each movement once per source. */

@@ -6,7 +6,15 @@ interface Amount {
   amountPaise: number;
 }
 
-const aboutEarnings = { topic: 'money', targetPath: (): string => appPaths.earnings } as const;
+interface Payout extends Amount {
+  isReward: boolean;
+}
+
+/** Brands earn rewards too, and have no earnings screen. */
+const earningsPath = ({ isReward }: { isReward: boolean }): string =>
+  isReward ? appPaths.referrals : appPaths.earnings;
+
+const aboutEarnings = { topic: 'money', targetPath: earningsPath } as const;
 const aboutBilling = { topic: 'money', targetPath: (): string => appPaths.billing } as const;
 
 export const invoicePaid = defineNotice<Amount & { number: string; creator: string }>({
@@ -35,7 +43,7 @@ export const refundStarted = defineNotice<Amount>({
   }),
 });
 
-export const payoutSent = defineNotice<Amount & { destination: string }>({
+export const payoutSent = defineNotice<Payout & { destination: string }>({
   kind: 'payout_sent',
   ...aboutEarnings,
   en: ({ amountPaise, destination }) => ({
@@ -48,7 +56,7 @@ export const payoutSent = defineNotice<Amount & { destination: string }>({
   }),
 });
 
-export const payoutNeedsDetails = defineNotice<Amount>({
+export const payoutNeedsDetails = defineNotice<Payout>({
   kind: 'payout_needs_details',
   ...aboutEarnings,
   en: ({ amountPaise }) => ({
@@ -61,7 +69,7 @@ export const payoutNeedsDetails = defineNotice<Amount>({
   }),
 });
 
-export const payoutFailed = defineNotice<Amount & { destination: string }>({
+export const payoutFailed = defineNotice<Payout & { destination: string }>({
   kind: 'payout_failed',
   ...aboutEarnings,
   en: ({ amountPaise, destination }) => ({
@@ -74,7 +82,7 @@ export const payoutFailed = defineNotice<Amount & { destination: string }>({
   }),
 });
 
-export const payoutDetailsChanged = defineNotice<{ destination: string }>({
+export const payoutDetailsChanged = defineNotice<{ destination: string; isReward: boolean }>({
   kind: 'payout_details_changed',
   ...aboutEarnings,
   en: ({ destination }) => ({

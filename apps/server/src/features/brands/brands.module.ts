@@ -12,6 +12,6 @@ import { Submissions } from './submissions.service';
   imports: [IdentityModule, FilesModule, NotificationsModule],
   controllers: [BrandsController],
   providers: [Brands, Organisations, ReviewQueue, Submissions],
-  exports: [Organisations],
+  exports: [Organisations, ReviewQueue],
 })
 export class BrandsModule {}

@@ -3,3 +3,4 @@ export { BrandsModule } from './brands.module';
 export { buyerOf, Organisations, type Buyer } from './organisations.service';
 export { openReviewOf, requireApprovedBrand } from './submissions.service';
 export { requireBrandAccess, requireRole, roleOn, teamOf, workspacesOf } from './team';
+export { ReviewQueue } from './review-queue.service';

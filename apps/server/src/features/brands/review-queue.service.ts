@@ -6,6 +6,7 @@ import {
   found,
   pagedBy,
   query,
+  Signal,
   toPage,
   type PageRequest,
   type Reply,
@@ -59,6 +60,8 @@ type Decision = { status: 'approved'; reason: null } | { status: 'rejected'; rea
 
 @Injectable()
 export class ReviewQueue {
+  readonly renamed = new Signal<{ brandId: string; name: string }>();
+
   constructor(
     private readonly db: Database,
     private readonly admins: Admins,
@@ -115,6 +118,7 @@ export class ReviewQueue {
       .set({ name, logoId, gstin, reviewStatus: 'approved' })
       .where('id', '=', brand.id)
       .execute();
+    if (name !== brand.name) await this.renamed.emit(tx, { brandId: brand.id, name });
     const notice = brand.reviewStatus === 'approved' ? brandChangeApproved : brandApproved;
     await this.notifier.tell(tx, await teamOf(tx, brand.id, 'manageCampaigns'), notice, {
       brand: name,

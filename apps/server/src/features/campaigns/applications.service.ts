@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { acceptBlock, type ApplicationStatus } from '@seedha/domain';
-import { AppError, Database, found, query, type Row, type Tx } from '../../platform';
+import { AppError, Database, found, Live, query, type Row, type Tx } from '../../platform';
 import { requireRole, teamOf } from '../brands';
 import { Notifier } from '../notifications';
 import { adjustCounters, lockCampaign, type LockedCampaign } from './campaign-lock';
@@ -39,6 +39,7 @@ export class Applications {
   constructor(
     private readonly db: Database,
     private readonly notifier: Notifier,
+    private readonly live: Live,
   ) {}
 
   withdraw(creatorId: string, id: string): Promise<void> {
@@ -59,6 +60,7 @@ export class Applications {
         .set({ agreedVersion: version })
         .where('id', '=', id)
         .execute();
+      await this.announce(tx, { campaign, creatorId });
       const facts = {
         campaignId: campaign.id,
         campaign: campaign.title,
@@ -118,7 +120,19 @@ export class Applications {
       waiting: -1,
       taken: Number(status === 'accepted'),
     });
+    await this.announce(tx, application);
     return true;
+  }
+
+  private async announce(
+    tx: Tx,
+    { campaign, creatorId }: Pick<LockedApplication, 'campaign' | 'creatorId'>,
+  ): Promise<void> {
+    const { userIds } = await teamOf(tx, campaign.brandId, 'view');
+    await this.live.publish(tx, [creatorId, ...userIds], {
+      type: 'applications',
+      campaignId: campaign.id,
+    });
   }
 
   private async lockOwn(tx: Tx, creatorId: string, id: string): Promise<LockedApplication> {

@@ -6,6 +6,7 @@ import {
   Clock,
   Database,
   fieldError,
+  Live,
   newId,
   query,
   type Call,
@@ -56,6 +57,7 @@ export class Applying {
     private readonly clock: Clock,
     private readonly creators: Creators,
     private readonly notifier: Notifier,
+    private readonly live: Live,
   ) {}
 
   async apply(
@@ -106,6 +108,10 @@ export class Applying {
         campaignId,
         campaign: campaign.title,
         creator: creator.name,
+      });
+      await this.live.publish(tx, (await teamOf(tx, campaign.brandId, 'view')).userIds, {
+        type: 'applications',
+        campaignId,
       });
       return { id };
     });

@@ -1,7 +1,7 @@
 import type { Schemas } from '@seedha/api';
 import {
   applyBlock,
-  type Applicant,
+  fitOf,
   type ApplicationStatus,
   type IstDay,
   type MemberRole,
@@ -9,6 +9,7 @@ import {
 import type { SelectQueryBuilder } from 'kysely';
 import type { Db, Tables } from '../../platform';
 import { brandCardColumns, brandCardOf, roleOn, type BrandCardRow } from '../brands';
+import type { CreatorProfile } from '../creators';
 
 const summaryColumns = [
   'campaigns.id',
@@ -31,7 +32,7 @@ const summaryColumns = [
 ] as const;
 
 export interface CampaignCardRow
-  extends Omit<Schemas['CampaignCard'], 'brand' | 'applyBlock'>, BrandCardRow {
+  extends Omit<Schemas['CampaignCard'], 'brand' | 'applyBlock' | 'fit'>, BrandCardRow {
   status: Schemas['BrandCampaignRow']['status'];
   listingId: string | null;
   applicationStatus: ApplicationStatus | null;
@@ -60,14 +61,19 @@ export function campaignCards(
 
 export function campaignCardOf(
   row: CampaignCardRow,
-  { verification, followers }: Pick<Applicant, 'verification' | 'followers'>,
+  creator: CreatorProfile,
   today: IstDay,
 ): Schemas['CampaignCard'] {
   const applicant = {
-    verification,
-    followers,
+    verification: creator.verification,
+    followers: creator.followers,
     hasApplied: row.applicationStatus !== null,
     belongsToBrand: row.role !== null,
   };
-  return { ...row, brand: brandCardOf(row), applyBlock: applyBlock(row, applicant, today) };
+  return {
+    ...row,
+    brand: brandCardOf(row),
+    fit: fitOf(row, creator),
+    applyBlock: applyBlock(row, applicant, today),
+  };
 }

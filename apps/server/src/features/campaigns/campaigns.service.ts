@@ -5,6 +5,7 @@ import { AppError, Clock, Database, fieldError, newId, type Call, type Tx } from
 import { requireApprovedBrand, requireBrandAccess, requireRole } from '../brands';
 import { Notifier } from '../notifications';
 import { lockCampaign, type LockedCampaign } from './campaign-lock';
+import { wordsOf } from './listings.service';
 import { termsChanged } from './notices';
 import { renewOffers } from './offers';
 
@@ -60,7 +61,12 @@ export class Campaigns {
       const termsVersion = campaign.termsVersion + Number(hasNewTerms);
       await tx
         .updateTable('campaigns')
-        .set({ ...edited, termsVersion })
+        .set({
+          ...edited,
+          termsVersion,
+          isLapsed: false,
+          words: wordsOf(edited, campaign.brandName),
+        })
         .where('id', '=', campaignId)
         .execute();
       if (!hasNewTerms) return;
@@ -83,7 +89,7 @@ export class Campaigns {
       this.requireNotPast(campaign.deadline);
       await tx
         .updateTable('campaigns')
-        .set({ status: 'live', listingId: newId() })
+        .set({ status: 'live', listingId: newId(), words: wordsOf(campaign, campaign.brandName) })
         .where('id', '=', campaignId)
         .execute();
     });

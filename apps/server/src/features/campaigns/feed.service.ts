@@ -1,42 +1,36 @@
 import { Injectable } from '@nestjs/common';
 import type { Schemas } from '@seedha/api';
-import type { CampaignType, Category, IstDay } from '@seedha/domain';
+import { limits, topicPrefixes, type CampaignType, type Category } from '@seedha/domain';
 import {
-  anyOf,
   Clock,
   Database,
-  pagedBy,
+  prefixQuery,
   query,
+  rankedCursor,
+  readRankedCursor,
+  rowsToRead,
   toPage,
   type Page,
   type PageRequest,
 } from '../../platform';
 import { Creators, type CreatorProfile } from '../creators';
 import { campaignCardOf, campaignCards } from './campaign-card';
+import { FROM_THE_TOP, rankedCampaigns, type Ranking } from './feed-ranking';
 
 const RECOMMENDED = 4;
-const CANDIDATES = 40;
+const CANDIDATES = 20;
 
-type FeedRequest = PageRequest & { category?: Category; type?: CampaignType };
+type Card = Schemas['CampaignCard'];
+type FeedRequest = PageRequest & { category?: Category; type?: CampaignType; q?: string };
 
-const openCampaigns = query(
-  (
-    db,
-    {
-      creatorId,
-      today,
-      category,
-      type,
-      among,
-      ...page
-    }: FeedRequest & { creatorId: string; today: IstDay; among?: Category[] },
-  ) =>
+const rankedCards = query(
+  (db, { creatorId, ...ranking }: Ranking & { creatorId: string }) =>
     campaignCards(db, creatorId)
-      .where('campaigns.status', '=', 'live')
-      .where('deadline', '>=', today)
-      .where((eb) => eb.and({ 'campaigns.category': category, type }))
-      .$if(among !== undefined, (rows) => rows.where('campaigns.category', '=', anyOf(among ?? [])))
-      .$call(pagedBy('listingId', page)),
+      .innerJoin(rankedCampaigns(ranking).as('ranked'), 'ranked.id', 'campaigns.id')
+      .select('ranked.rank')
+      .orderBy('ranked.rank')
+      .orderBy('listingId', 'desc'),
+  ['rows'],
 );
 
 @Injectable()
@@ -47,31 +41,14 @@ export class Feed {
     private readonly creators: Creators,
   ) {}
 
-  async page(creatorId: string, request: FeedRequest): Promise<Page<Schemas['CampaignCard']>> {
-    const today = this.clock.today();
-    const [creator, rows] = await Promise.all([
-      this.creators.require(this.db, creatorId),
-      openCampaigns.all(this.db, { ...request, creatorId, today }),
-    ]);
-    return toPage(
-      rows,
-      request,
-      (row) => campaignCardOf(row, creator, today),
-      (row) => row.listingId,
-    );
+  async page(creatorId: string, request: FeedRequest): Promise<Page<Card>> {
+    return this.pageFor(await this.creators.require(this.db, creatorId), request);
   }
 
-  /** The newest in the creator's own categories that are theirs to apply to, once verified. */
-  async recommended(creator: CreatorProfile): Promise<Schemas['CampaignCard'][]> {
-    const today = this.clock.today();
-    const rows = await openCampaigns.all(this.db, {
-      creatorId: creator.id,
-      today,
-      among: creator.categories,
-      limit: CANDIDATES,
-    });
-    return rows
-      .map((row) => campaignCardOf(row, creator, today))
+  /** The top of the feed, less what the creator could not apply to even once verified. */
+  async recommended(creator: CreatorProfile): Promise<Card[]> {
+    const { items } = await this.pageFor(creator, { limit: CANDIDATES });
+    return items
       .filter(
         ({ applyBlock }) =>
           applyBlock === null ||
@@ -79,5 +56,30 @@ export class Feed {
           applyBlock === 'creator_stale',
       )
       .slice(0, RECOMMENDED);
+  }
+
+  private async pageFor(creator: CreatorProfile, request: FeedRequest): Promise<Page<Card>> {
+    const today = this.clock.today();
+    const after = readRankedCursor(request.cursor);
+    const rows = await rankedCards.all(this.db, {
+      creatorId: creator.id,
+      today,
+      myCategories: creator.categories,
+      myCity: creator.city,
+      myLanguages: creator.languages,
+      // Until Instagram is connected we know no count, and it should not bury anything.
+      myFollowers: creator.verification === 'unverified' ? limits.followers : creator.followers,
+      category: request.category,
+      type: request.type,
+      words: prefixQuery(topicPrefixes(request.q ?? '')),
+      ...(after ? { afterRank: after.figure, afterListingId: after.id } : FROM_THE_TOP),
+      rows: rowsToRead(request),
+    });
+    return toPage(
+      rows,
+      request,
+      (row) => campaignCardOf(row, creator, today),
+      (row) => rankedCursor(row.rank, row.listingId),
+    );
   }
 }

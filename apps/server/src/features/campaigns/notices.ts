@@ -1,4 +1,5 @@
 import { appPaths } from '@seedha/api';
+import { HOUR_MS, MINUTE_MS } from '@seedha/domain';
 import { defineNotice } from '../notifications';
 
 interface Facts {
@@ -9,9 +10,16 @@ interface Facts {
 export const applicationReceived = defineNotice<Facts & { creator: string }>({
   kind: 'application_received',
   topic: 'application',
+  group: { key: ({ campaignId }) => campaignId, pushEveryMs: 5 * MINUTE_MS, alertEveryMs: HOUR_MS },
   targetPath: ({ campaignId }) => appPaths.applicants(campaignId),
-  en: ({ creator, campaign }) => ({ title: `${creator} applied`, body: campaign }),
-  hi: ({ creator, campaign }) => ({ title: `${creator} ने अप्लाई किया`, body: campaign }),
+  en: ({ creator, campaign }, events) => ({
+    title: events > 1 ? `${creator} and ${events - 1} more applied` : `${creator} applied`,
+    body: campaign,
+  }),
+  hi: ({ creator, campaign }, events) => ({
+    title: events > 1 ? `${creator} और ${events - 1} अन्य ने अप्लाई किया` : `${creator} ने अप्लाई किया`,
+    body: campaign,
+  }),
 });
 
 export const applicationRejected = defineNotice<Facts & { brand: string }>({

@@ -4,6 +4,7 @@ import { categoryMask } from '@seedha/domain';
 import { AppError, Database, query, type Call, type Db, type ReplyOf } from '../../platform';
 import { Users } from '../identity';
 import { creatorCardColumns, creatorCardOf } from './creator-card';
+import { nameWordsOf } from './name-words';
 
 export type CreatorProfile = ReplyOf<typeof api.creators.linkInstagram>;
 type ProfileInput = Call<typeof api.creators.saveCreatorProfile>['body'];
@@ -43,10 +44,15 @@ export class Creators {
   }
 
   save(id: string, { categories, ...input }: ProfileInput): Promise<void> {
-    const profile = { ...input, categoryMask: categoryMask(categories) };
     return this.db.inTransaction(async (tx) => {
       await this.users.requireRole(tx, id, ['creator']);
-      await this.users.update(tx, id, { name: profile.name });
+      await this.users.update(tx, id, { name: input.name });
+      const username = (await this.find(tx, id))?.username ?? null;
+      const profile = {
+        ...input,
+        categoryMask: categoryMask(categories),
+        nameWords: nameWordsOf(input.name, username),
+      };
       await tx
         .insertInto('creators')
         .values({ id, ...profile })

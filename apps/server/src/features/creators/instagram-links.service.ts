@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { DAY_MS, engagementPercent, HOUR_MS, later } from '@seedha/domain';
+import type { Updateable } from 'kysely';
 import {
   AppError,
   Clock,
@@ -9,6 +10,7 @@ import {
   Secrets,
   type Job,
   type Row,
+  type Tables,
   type Tx,
 } from '../../platform';
 import { Files } from '../files';
@@ -20,10 +22,12 @@ import {
   type InstagramAccount,
   type InstagramGrant,
 } from './instagram-source';
+import { nameWordsOf } from './name-words';
 import { instagramStale } from './notices';
 
 const REFRESH_EVERY_MS = 7 * DAY_MS;
 const REFRESHES_PER_SWEEP = 500;
+const POSTS_SHOWN = 6;
 const SEAL = 'instagram token';
 
 type Link = Pick<Row<'instagramLinks'>, 'creatorId' | 'sealedToken'>;
@@ -56,7 +60,7 @@ export class InstagramLinks {
     const link = {
       instagramId: grant.account.id,
       linkedAt: this.clock.now(),
-      ...this.tokenColumns(grant),
+      ...this.grantColumns(grant),
     };
     await this.db
       .inTransaction(async (tx) => {
@@ -64,6 +68,11 @@ export class InstagramLinks {
           .insertInto('instagramLinks')
           .values({ creatorId, ...link })
           .onConflict((row) => row.column('creatorId').doUpdateSet(link))
+          .execute();
+        await tx
+          .insertInto('instagramFirstHolders')
+          .values({ creatorId, instagramId: link.instagramId })
+          .onConflict((row) => row.doNothing())
           .execute();
         await this.recordFigures(tx, creatorId, grant.account, avatarId);
       })
@@ -110,7 +119,7 @@ export class InstagramLinks {
 
     const avatarId = await this.storePicture(creatorId, grant.account);
     await this.db.inTransaction(async (tx) => {
-      if (await this.updateUnlessRelinked(tx, link, this.tokenColumns(grant)))
+      if (await this.updateUnlessRelinked(tx, link, this.grantColumns(grant)))
         await this.recordFigures(tx, creatorId, grant.account, avatarId);
     });
   }
@@ -131,7 +140,7 @@ export class InstagramLinks {
   private async updateUnlessRelinked(
     tx: Tx,
     link: Link,
-    changes: Partial<Row<'instagramLinks'>>,
+    changes: Updateable<Tables['instagramLinks']>,
   ): Promise<boolean> {
     const { numUpdatedRows } = await tx
       .updateTable('instagramLinks')
@@ -142,13 +151,15 @@ export class InstagramLinks {
     return numUpdatedRows > 0;
   }
 
-  private tokenColumns({ token, tokenExpiresAt }: InstagramGrant): {
+  private grantColumns({ token, tokenExpiresAt, account }: InstagramGrant): {
     sealedToken: string;
     refreshDueAt: Date;
+    recentPosts: string;
   } {
     const nextWeek = later(this.clock.now(), REFRESH_EVERY_MS);
     return {
       sealedToken: this.secrets.seal(SEAL, token),
+      recentPosts: JSON.stringify(account.posts.slice(0, POSTS_SHOWN)),
       refreshDueAt: tokenExpiresAt < nextWeek ? tokenExpiresAt : nextWeek,
     };
   }
@@ -168,7 +179,7 @@ export class InstagramLinks {
   ): Promise<void> {
     const before = await tx
       .selectFrom('creators')
-      .select('avatarId')
+      .select(['avatarId', 'name'])
       .where('id', '=', creatorId)
       .executeTakeFirstOrThrow();
     if (before.avatarId) await this.files.release(tx, [before.avatarId]);
@@ -178,6 +189,7 @@ export class InstagramLinks {
       .set({
         verification: 'verified',
         username: account.username,
+        nameWords: nameWordsOf(before.name, account.username),
         followers: account.followersCount,
         engagementPercent: engagementPercent(account.posts, account.followersCount),
         avatarId,

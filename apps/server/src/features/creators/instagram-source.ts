@@ -1,4 +1,4 @@
-import type { PostCounts } from '@seedha/domain';
+import type { RecentPost } from '@seedha/domain';
 
 export interface InstagramAccount {
   id: string;
@@ -8,7 +8,7 @@ export interface InstagramAccount {
   followersCount: number;
   picture: Buffer | null;
   /** Newest first. */
-  posts: PostCounts[];
+  posts: RecentPost[];
 }
 
 export interface InstagramGrant {

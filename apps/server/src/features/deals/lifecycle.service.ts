@@ -14,6 +14,7 @@ import {
   AppError,
   Clock,
   found,
+  Live,
   query,
   Signal,
   type Db,
@@ -21,7 +22,7 @@ import {
   type Tables,
   type Tx,
 } from '../../platform';
-import { requireRole, roleOn } from '../brands';
+import { requireRole, roleOn, teamOf } from '../brands';
 import type { DealFacts } from './notices';
 
 export type Deal = Row<'deals'> & { campaignTitle: string; brandName: string; creatorName: string };
@@ -86,7 +87,10 @@ export class DealLifecycle {
   /** Fires after every move, with the deal as it now is. */
   readonly moved = new Signal<Deal>();
 
-  constructor(private readonly clock: Clock) {}
+  constructor(
+    private readonly clock: Clock,
+    private readonly live: Live,
+  ) {}
 
   async lockFor(tx: Tx, userId: string, dealId: string): Promise<{ deal: Deal; side: Side }> {
     const deal = found(await dealForUser.first(tx, { dealId, userId }));
@@ -117,6 +121,8 @@ export class DealLifecycle {
       .insertInto('dealHistory')
       .values({ dealId: deal.id, status: deal.status, ...mover, at: deal.updatedAt })
       .execute();
+    const { userIds } = await teamOf(tx, deal.brandId, 'view');
+    await this.live.publish(tx, [deal.creatorId, ...userIds], { type: 'deal', dealId: deal.id });
     await this.moved.emit(tx, deal);
   }
 }

@@ -16,6 +16,7 @@ export const purposes: Record<Purpose, PurposeRules> = {
   logo: { isPublic: true, maxUploadBytes: limits.logoBytes, maxSide: 256 },
   avatar: { isPublic: true, maxSide: 192 },
   draft: { isPublic: false, maxUploadBytes: limits.draftFileBytes, allowsVideo: true },
+  chat: { isPublic: false, maxUploadBytes: limits.chatImageBytes },
   invoice: { isPublic: false },
 };
 

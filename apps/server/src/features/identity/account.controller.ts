@@ -16,7 +16,7 @@ export class AccountController {
 
   @Handles(chooseRole)
   chooseRole({ caller, body }: Call<typeof chooseRole>): Reply<typeof chooseRole> {
-    return this.users.chooseRole(caller.id, body.role);
+    return this.users.chooseRole(caller.id, body.role, body.referralCode);
   }
 
   @Handles(updateAccount)

@@ -1,7 +1,7 @@
 import { API_PREFIX } from '@seedha/api';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { AppError } from '../../platform';
-import { sessionLifetimeMs, type Audience } from './sessions.service';
+import { sessionLifetimeMs, type Audience } from './audience';
 
 const cookies: Record<Audience, { name: string; path: string }> = {
   user: { name: 'session', path: API_PREFIX },

@@ -1,14 +1,21 @@
 import { Injectable } from '@nestjs/common';
-import { DAY_MS, HOUR_MS, later } from '@seedha/domain';
+import { later } from '@seedha/domain';
 import { createSigner, createVerifier } from 'fast-jwt';
-import { Clock, Database, Jobs, newId, query, Secrets, type Caller, type Tx } from '../../platform';
-
-export type Audience = 'user' | 'admin';
-
-export const sessionLifetimeMs: Record<Audience, number> = {
-  user: 180 * DAY_MS,
-  admin: 12 * HOUR_MS,
-};
+import type { FastifyRequest } from 'fastify';
+import {
+  AppError,
+  Clock,
+  Database,
+  Jobs,
+  Live,
+  newId,
+  query,
+  Secrets,
+  type Caller,
+  type Tx,
+} from '../../platform';
+import { sessionLifetimeMs, type Audience } from './audience';
+import { sessionCookie } from './session-cookie';
 
 interface Claims {
   sub: string;
@@ -29,6 +36,7 @@ export class Sessions {
   constructor(
     private readonly db: Database,
     private readonly clock: Clock,
+    private readonly live: Live,
     secrets: Secrets,
     jobs: Jobs,
   ) {
@@ -52,11 +60,23 @@ export class Sessions {
     return this.sign({ sub: accountId, sid: id, aud: audience });
   }
 
-  async end(sessionId: string): Promise<void> {
-    await this.db.deleteFrom('sessions').where('id', '=', sessionId).execute();
+  end(caller: Caller): Promise<void> {
+    return this.db.inTransaction(async (tx) => {
+      await tx.deleteFrom('sessions').where('id', '=', caller.sessionId).execute();
+      await this.live.disconnect(tx, caller);
+    });
   }
 
-  async callerOf(token: string, audience: Audience): Promise<Caller | undefined> {
+  /** Whoever a request's token or cookie stands for. */
+  async authenticate(request: FastifyRequest, audience: Audience): Promise<Caller> {
+    const token =
+      request.headers.authorization?.replace(/^bearer /i, '') ?? sessionCookie(request, audience);
+    const caller = token && (await this.callerOf(token, audience));
+    if (!caller) throw new AppError('not_signed_in');
+    return caller;
+  }
+
+  private async callerOf(token: string, audience: Audience): Promise<Caller | undefined> {
     const claims = this.read(token);
     if (claims?.aud !== audience) return undefined;
     const session = await liveSession.first(this.db, { id: claims.sid, now: this.clock.now() });

@@ -16,7 +16,8 @@ import {
 import { Admins } from './admins.service';
 import { Codes } from './codes.service';
 import { clearSessionCookie, setSessionCookie } from './session-cookie';
-import { Sessions, type Audience } from './sessions.service';
+import type { Audience } from './audience';
+import { Sessions } from './sessions.service';
 import { Users } from './users.service';
 
 const { sendCode, verifyCode, signOut, sendAdminCode, verifyAdminCode, signOutAdmin } =
@@ -48,7 +49,7 @@ export class SignInController {
 
   @Handles(signOut)
   async signOut({ caller, response }: Call<typeof signOut>): Reply<typeof signOut> {
-    await this.sessions.end(caller.sessionId);
+    await this.sessions.end(caller);
     clearSessionCookie(response, 'user');
   }
 
@@ -74,7 +75,7 @@ export class SignInController {
 
   @Handles(signOutAdmin)
   async signOutAdmin({ caller, response }: Call<typeof signOutAdmin>): Reply<typeof signOutAdmin> {
-    await this.sessions.end(caller.sessionId);
+    await this.sessions.end(caller);
     clearSessionCookie(response, 'admin');
   }
 

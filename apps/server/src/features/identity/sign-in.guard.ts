@@ -2,8 +2,7 @@ import { Injectable, type CanActivate, type ExecutionContext } from '@nestjs/com
 import { Reflector } from '@nestjs/core';
 import type { Access } from '@seedha/api/contract';
 import type { FastifyRequest } from 'fastify';
-import { AppError, OpenTo } from '../../platform';
-import { sessionCookie } from './session-cookie';
+import { OpenTo } from '../../platform';
 import { Sessions } from './sessions.service';
 
 /** Guards every route. One that says nothing about access needs a signed-in user. */
@@ -23,11 +22,7 @@ export class SignInGuard implements CanActivate {
     if (access === 'public') return true;
 
     const request = context.switchToHttp().getRequest<FastifyRequest>();
-    const token =
-      request.headers.authorization?.replace(/^bearer /i, '') ?? sessionCookie(request, access);
-    const caller = token && (await this.sessions.callerOf(token, access));
-    if (!caller) throw new AppError('not_signed_in');
-    request.caller = caller;
+    request.caller = await this.sessions.authenticate(request, access);
     return true;
   }
 }

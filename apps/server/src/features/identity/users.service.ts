@@ -6,6 +6,7 @@ import {
   Database,
   newId,
   query,
+  Signal,
   type Db,
   type Row,
   type Tx,
@@ -19,6 +20,9 @@ const userById = query((db, { id }: { id: string }) =>
 
 @Injectable()
 export class Users {
+  /** Fires once for each user, when they choose a role. */
+  readonly joined = new Signal<User & { referralCode: string | null }>();
+
   constructor(
     private readonly db: Database,
     private readonly clock: Clock,
@@ -49,14 +53,18 @@ export class Users {
     return user.id;
   }
 
-  async chooseRole(id: string, role: UserRole): Promise<void> {
-    await this.db
-      .updateTable('users')
-      .set({ role, consentedAt: this.clock.now() })
-      .where('id', '=', id)
-      .where('role', 'is', null)
-      .execute();
-    if ((await this.get(this.db, id)).role !== role) throw new AppError('role_already_chosen');
+  chooseRole(id: string, role: UserRole, referralCode: string | null): Promise<void> {
+    return this.db.inTransaction(async (tx) => {
+      const { numUpdatedRows } = await tx
+        .updateTable('users')
+        .set({ role, consentedAt: this.clock.now() })
+        .where('id', '=', id)
+        .where('role', 'is', null)
+        .executeTakeFirst();
+      const user = await this.get(tx, id);
+      if (user.role !== role) throw new AppError('role_already_chosen');
+      if (numUpdatedRows > 0) await this.joined.emit(tx, { ...user, referralCode });
+    });
   }
 
   async update(db: Db, id: string, changes: { name?: string; language?: Language }): Promise<void> {

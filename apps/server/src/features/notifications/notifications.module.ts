@@ -1,11 +1,15 @@
 import { Module } from '@nestjs/common';
+import { IdentityModule } from '../identity';
 import { Inbox } from './inbox.service';
+import { LiveSocket } from './live-socket';
 import { NotificationsController } from './notifications.controller';
 import { Notifier } from './notifier.service';
+import { Pushes } from './pushes.service';
 
 @Module({
   controllers: [NotificationsController],
-  providers: [Inbox, Notifier],
+  imports: [IdentityModule],
+  providers: [Inbox, Notifier, Pushes, LiveSocket],
   exports: [Inbox, Notifier],
 })
 export class NotificationsModule {}

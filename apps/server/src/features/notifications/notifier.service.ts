@@ -1,16 +1,14 @@
 import { Injectable } from '@nestjs/common';
 import { sql } from 'kysely';
-import { anyOf, Clock, Database, Jobs, newId, query, type Job, type Tx } from '../../platform';
-import { wordNotice, type Notice } from './notice';
-import { PushSender } from './push-sender';
+import { Clock, Live, newId, query, type Tx } from '../../platform';
+import { groupKeyOf, type Notice } from './notice';
+import { Pushes } from './pushes.service';
 
 export interface Recipients {
   userIds: string[];
   /** Set when they are told as a brand's team, so that the app opens that workspace. */
   brandId?: string;
 }
-
-const PUSHES_PER_JOB = 100;
 
 interface NewRows {
   ids: string[];
@@ -19,44 +17,52 @@ interface NewRows {
   kind: string;
   facts: object;
   targetPath: string;
+  groupKey: string | null;
   now: Date;
 }
 
-const insertNotifications = query((db, rows: NewRows) =>
+const upsertNotifications = query((db, rows: NewRows) =>
   db
     .insertInto('notifications')
-    .columns(['id', 'userId', 'brandId', 'kind', 'facts', 'targetPath', 'createdAt'])
+    .columns([
+      'id',
+      'sortId',
+      'userId',
+      'brandId',
+      'kind',
+      'facts',
+      'targetPath',
+      'groupKey',
+      'createdAt',
+    ])
     .expression(
-      sql`select unnest(${rows.ids}::uuid[]), unnest(${rows.userIds}::uuid[]), ${rows.brandId}::uuid,
-        ${rows.kind}, ${rows.facts}::jsonb, ${rows.targetPath}, ${rows.now}::timestamptz`,
-    ),
-);
-
-const unreadAmong = query((db, { ids }: { ids: string[] }) =>
-  db
-    .selectFrom('notifications')
-    .innerJoin('users', 'users.id', 'notifications.userId')
-    .select(['userId', 'kind', 'facts', 'targetPath', 'language'])
-    .where('notifications.id', '=', anyOf(ids))
-    .where('readAt', 'is', null),
+      sql`select id, id, user_id, ${rows.brandId}::uuid, ${rows.kind}, ${rows.facts}::jsonb,
+        ${rows.targetPath}, ${rows.groupKey}, ${rows.now}::timestamptz
+      from unnest(${rows.ids}::uuid[], ${rows.userIds}::uuid[]) as recipient (id, user_id) order by user_id`,
+    )
+    .onConflict((row) =>
+      row
+        .columns(['userId', 'groupKey'])
+        .where('groupKey', 'is not', null)
+        .doUpdateSet((eb) => ({
+          sortId: eb.ref('excluded.sortId'),
+          facts: eb.ref('excluded.facts'),
+          createdAt: eb.ref('excluded.createdAt'),
+          events: sql`case when notifications.read_at is null then notifications.events + 1 else 1 end`,
+          unpushed: eb('notifications.unpushed', '+', 1),
+          readAt: null,
+        })),
+    )
+    .returning(['id', 'unpushed', 'pushedAt']),
 );
 
 @Injectable()
 export class Notifier {
-  private readonly pushing: Job<{ ids: string[] }>;
-
   constructor(
-    private readonly db: Database,
     private readonly clock: Clock,
-    private readonly sender: PushSender,
-    jobs: Jobs,
-  ) {
-    this.pushing = jobs.define(
-      'notifications.push',
-      ({ ids }: { ids: string[] }) => this.push(ids),
-      { retryLimit: 3 },
-    );
-  }
+    private readonly live: Live,
+    private readonly pushes: Pushes,
+  ) {}
 
   /** Joins the transaction of its cause, so a move that is rolled back tells nobody. */
   async tell<Facts extends object>(
@@ -66,31 +72,22 @@ export class Notifier {
     facts: Facts,
   ): Promise<void> {
     if (userIds.length === 0) return;
-    const ids = userIds.map(newId);
-    await insertNotifications.all(tx, {
-      ids,
+    const rows = await upsertNotifications.all(tx, {
+      ids: userIds.map(newId),
       userIds,
       brandId: brandId ?? null,
       kind: notice.kind,
       facts,
       targetPath: notice.targetPath(facts),
+      groupKey: notice.group ? groupKeyOf(notice, notice.group.key(facts)) : null,
       now: this.clock.now(),
     });
-    const batches = Array.from({ length: Math.ceil(ids.length / PUSHES_PER_JOB) }, (_, index) => ({
-      ids: ids.slice(index * PUSHES_PER_JOB, (index + 1) * PUSHES_PER_JOB),
-    }));
-    await this.pushing.enqueue(tx, batches);
-  }
-
-  private async push(ids: string[]): Promise<void> {
-    for (const row of await unreadAmong.all(this.db, { ids })) {
-      const { title, body } = wordNotice(row);
-      await this.sender.send(row.userId, {
-        kind: row.kind,
-        targetPath: row.targetPath,
-        title,
-        body,
-      });
-    }
+    await this.live.publish(tx, userIds, { type: 'notification' });
+    // Where earlier events are still unpushed, their push is on its way and will carry this one too.
+    await this.pushes.queue(
+      tx,
+      rows.filter((row) => row.unpushed === 1),
+      notice.group?.pushEveryMs,
+    );
   }
 }

@@ -2,6 +2,7 @@ import { Controller } from '@nestjs/common';
 import { api } from '@seedha/api/contract';
 import { Database, Handles, type Call, type Reply } from '../../platform';
 import { Organisations, workspacesOf } from '../brands';
+import { unreadChatsOf } from '../chat';
 import { Creators } from '../creators';
 import { Users } from '../identity';
 import { Inbox } from '../notifications';
@@ -30,13 +31,15 @@ export class HomeController {
   @Handles(getMe)
   async getMe({ caller: { id } }: Call<typeof getMe>): Reply<typeof getMe> {
     const account = await this.users.get(this.db, id);
-    const [creator = null, agency = null, workspaces, unreadNotifications] = await Promise.all([
-      account.role === 'creator' ? this.creators.find(this.db, id) : null,
-      account.role === 'agency' ? this.organisations.agencyOf(id) : null,
-      workspacesOf(this.db, id),
-      this.inbox.unreadCount(id),
-    ]);
-    return { account, creator, agency, workspaces, unreadNotifications };
+    const [creator = null, agency = null, workspaces, unreadNotifications, unreadChats] =
+      await Promise.all([
+        account.role === 'creator' ? this.creators.find(this.db, id) : null,
+        account.role === 'agency' ? this.organisations.agencyOf(id) : null,
+        workspacesOf(this.db, id),
+        this.inbox.unreadCount(id),
+        unreadChatsOf(this.db, id),
+      ]);
+    return { account, creator, agency, workspaces, unreadNotifications, unreadChats };
   }
 
   @Handles(getCreatorDashboard)

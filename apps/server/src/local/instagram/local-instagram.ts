@@ -31,7 +31,12 @@ function describe({ username, followers, kind }: MadeUpAccount): InstagramAccoun
     picture: null,
     posts: [...seed.subarray(0, ENGAGEMENT_POSTS)].map((luck) => {
       const likes = Math.round(followers * usualShare * (0.5 + luck / 255));
-      return { likes: luck < 12 ? null : likes, comments: Math.round(likes / 25) };
+      return {
+        likes: luck < 12 ? null : likes,
+        comments: Math.round(likes / 25),
+        imageUrl: null,
+        permalink: null,
+      };
     }),
   };
 }

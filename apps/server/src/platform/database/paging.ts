@@ -1,4 +1,7 @@
+import { limits } from '@seedha/domain';
 import { sql, type SelectQueryBuilder, type StringReference } from 'kysely';
+
+const USUAL_PAGE_ROWS = 20;
 
 export interface PageRequest {
   cursor?: string | undefined;
@@ -31,4 +34,21 @@ export function toPage<Result extends { id: string }, Item>(
 ): Page<Item> {
   const last = rows.length > limit ? rows[limit - 1] : undefined;
   return { items: rows.slice(0, limit).map(toItem), nextCursor: last ? cursorOf(last) : null };
+}
+
+/** The cursor of a list in order of some figure, with ties in order of id. */
+export function rankedCursor(figure: number, id: string | null): string {
+  return `${figure}_${id ?? ''}`;
+}
+
+export function readRankedCursor(
+  cursor: string | undefined,
+): { figure: number; id: string } | undefined {
+  const [figure, id] = cursor?.split('_') ?? [];
+  return id ? { figure: Number(figure), id } : undefined;
+}
+
+/** One of two sizes, each enough to learn whether a next page exists, so that it can be part of the SQL. */
+export function rowsToRead({ limit }: PageRequest): number {
+  return (limit <= USUAL_PAGE_ROWS ? USUAL_PAGE_ROWS : limits.pageRows) + 1;
 }

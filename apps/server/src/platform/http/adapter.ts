@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import cookie from '@fastify/cookie';
+import websocket from '@fastify/websocket';
 import { FastifyAdapter } from '@nestjs/platform-fastify';
 import { limits } from '@seedha/domain';
 import { LogController, type FastifyRequest } from 'fastify';
@@ -18,6 +19,8 @@ export async function createAdapter(settings: Settings, log: Log): Promise<Fasti
   });
   const fastify = adapter.getInstance();
   await fastify.register(cookie);
+  // Clients only listen, so anything of size that they send is a mistake.
+  await fastify.register(websocket, { options: { maxPayload: 256 } });
 
   fastify.decorateRequest('caller');
   fastify.decorateRequest('publicOrigin', {

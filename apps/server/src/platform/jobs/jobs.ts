@@ -3,6 +3,7 @@ import {
   Injectable,
   type BeforeApplicationShutdown,
   type OnApplicationBootstrap,
+  type OnModuleInit,
 } from '@nestjs/common';
 import { fromKysely, PgBoss, type JobResult, type QueueOptions } from 'pg-boss';
 import { CONNECTION, type Connection, type Tx } from '../database/database';
@@ -34,7 +35,7 @@ interface Worker {
 
 /** Work that leaves the database. A job can run more than once, so its handler must bear that. */
 @Injectable()
-export class Jobs implements OnApplicationBootstrap, BeforeApplicationShutdown {
+export class Jobs implements OnModuleInit, OnApplicationBootstrap, BeforeApplicationShutdown {
   private readonly boss: PgBoss;
   private readonly workers = new Map<string, Worker>();
 
@@ -80,8 +81,22 @@ export class Jobs implements OnApplicationBootstrap, BeforeApplicationShutdown {
     await worker.handle(undefined as never);
   }
 
-  async onApplicationBootstrap(): Promise<void> {
+  /** Uses the queue's own way of listening, which reconnects by itself and works on both databases. */
+  async listen(
+    channel: string,
+    onMessage: (payload: string) => void,
+    onConnect: () => void,
+  ): Promise<{ close(): Promise<void> }> {
+    const listening = await this.boss.getDb().listen?.(channel, onMessage, onConnect);
+    if (!listening) throw new Error('This database cannot be listened to');
+    return listening;
+  }
+
+  async onModuleInit(): Promise<void> {
     await this.boss.start();
+  }
+
+  async onApplicationBootstrap(): Promise<void> {
     for (const worker of this.workers.values()) await this.start(worker);
   }
 

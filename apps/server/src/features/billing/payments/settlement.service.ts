@@ -118,7 +118,7 @@ export class Settlement {
       amountPaise: totalPaise,
     });
     await this.lifecycle.move(tx, deal, 'settle', { actor: 'system', userId: null });
-    await this.payouts.owe(tx, deal);
+    await this.payouts.oweForDeal(tx, deal);
     await this.notifier.tell(tx, await teamOf(tx, deal.brandId, 'pay'), invoicePaid, {
       number,
       amountPaise: totalPaise,

@@ -17,3 +17,12 @@ export function maskDestination(destination: PayoutDestination): string {
     ? destination.upiId.replace(/^(.{0,2})[^@]+/, '$1•••')
     : `${destination.ifsc.slice(0, 4)} •••• ${destination.accountNumber.slice(-4)}`;
 }
+
+/** The same for one account, whoever enters it and under whatever name. */
+export function fingerprintOf(secrets: Secrets, destination: PayoutDestination): string {
+  const account =
+    destination.method === 'upi'
+      ? destination.upiId
+      : `${destination.ifsc.slice(0, 4)}/${destination.accountNumber}`;
+  return secrets.sign('payout fingerprint', account);
+}

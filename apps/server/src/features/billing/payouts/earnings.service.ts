@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import type { api } from '@seedha/api/contract';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import {
+  anyOf,
   Clock,
   Database,
   pagedBy,
@@ -36,7 +37,7 @@ function payouts(db: Db): SelectQueryBuilder<Tables, 'payouts', PayoutRow> {
     .leftJoin('payoutAttempts as attempt', (join) =>
       join.onRef('attempt.payoutId', '=', 'payouts.id').on('attempt.status', '!=', 'failed'),
     )
-    .leftJoin('payoutDetails as details', 'details.creatorId', 'payouts.creatorId')
+    .leftJoin('payoutDetails as details', 'details.payeeId', 'payouts.payeeId')
     .selectAll('payouts')
     .select([
       'attempt.maskedDestination as destination',
@@ -44,7 +45,7 @@ function payouts(db: Db): SelectQueryBuilder<Tables, 'payouts', PayoutRow> {
       'attempt.sentAt',
       'details.heldUntil',
     ])
-    .select(sql<boolean>`details.creator_id is not null`.as('hasDetails'));
+    .select(sql<boolean>`details.payee_id is not null`.as('hasDetails'));
 }
 
 function waitingFor(payout: PayoutRow, now: Date): PayoutSummary['waitingFor'] {
@@ -58,17 +59,21 @@ const payoutByDeal = query((db, { dealId }: { dealId: string }) =>
   payouts(db).where('dealId', '=', dealId),
 );
 
-const payoutsOfCreator = query((db, { creatorId, ...page }: PageRequest & { creatorId: string }) =>
+const payoutsByReferral = query((db, { ids }: { ids: string[] }) =>
+  payouts(db).where('referralId', '=', anyOf(ids)),
+);
+
+const payoutsOfPayee = query((db, { payeeId, ...page }: PageRequest & { payeeId: string }) =>
   payouts(db)
-    .innerJoin('deals', 'deals.id', 'payouts.dealId')
-    .innerJoin('campaigns', 'campaigns.id', 'deals.campaignId')
-    .innerJoin('brands', 'brands.id', 'deals.brandId')
+    .leftJoin('deals', 'deals.id', 'payouts.dealId')
+    .leftJoin('campaigns', 'campaigns.id', 'deals.campaignId')
+    .leftJoin('brands', 'brands.id', 'deals.brandId')
     .select(['campaigns.title as campaignTitle', ...brandCardColumns])
-    .where('payouts.creatorId', '=', creatorId)
+    .where('payouts.payeeId', '=', payeeId)
     .$call(pagedBy('payouts.id', page)),
 );
 
-const balanceOf = query((db, { creatorId }: { creatorId: string }) => {
+const balanceOf = query((db, { payeeId }: { payeeId: string }) => {
   const amount = total(sql.ref('amountPaise'));
   const payoutsThatAre = (
     status: Row<'payouts'>['status'],
@@ -76,7 +81,7 @@ const balanceOf = query((db, { creatorId }: { creatorId: string }) => {
     db
       .selectFrom('payouts')
       .select(amount.as('paise'))
-      .where((eb) => eb.and({ creatorId, status }));
+      .where((eb) => eb.and({ payeeId, status }));
   return db
     .selectNoFrom([
       payoutsThatAre('sent').as('sent'),
@@ -85,14 +90,14 @@ const balanceOf = query((db, { creatorId }: { creatorId: string }) => {
       db
         .selectFrom('deals')
         .select(amount.as('paise'))
-        .where((eb) => eb.and({ creatorId, status: 'approved' }))
+        .where((eb) => eb.and({ creatorId: payeeId, status: 'approved' }))
         .as('approved'),
     ])
     .$castTo<Record<'sent' | 'queued' | 'failed' | 'approved', number>>();
 });
 
-const detailsOf = query((db, { creatorId }: { creatorId: string }) =>
-  db.selectFrom('payoutDetails').selectAll().where('creatorId', '=', creatorId),
+const detailsOf = query((db, { payeeId }: { payeeId: string }) =>
+  db.selectFrom('payoutDetails').selectAll().where('payeeId', '=', payeeId),
 );
 
 export type EarningsTotals = Pick<EarningsPage, 'paidPaise' | 'pendingPaise' | 'payoutDetails'> & {
@@ -107,21 +112,27 @@ export class Earnings {
     private readonly secrets: Secrets,
   ) {}
 
-  async page(creatorId: string, request: PageRequest): Promise<EarningsPage> {
+  async page(payeeId: string, request: PageRequest): Promise<EarningsPage> {
     const [rows, totals] = await Promise.all([
-      payoutsOfCreator.all(this.db, { creatorId, ...request }),
-      this.totals(creatorId),
+      payoutsOfPayee.all(this.db, { payeeId, ...request }),
+      this.totals(payeeId),
     ]);
     return {
       ...totals,
-      ...toPage(rows, request, (row) => ({ ...this.summaryOf(row), brand: brandCardOf(row) })),
+      ...toPage(rows, request, (row) => ({
+        ...this.summaryOf(row),
+        brand:
+          row.brandId && row.brandName
+            ? brandCardOf({ ...row, brandId: row.brandId, brandName: row.brandName })
+            : null,
+      })),
     };
   }
 
-  async totals(creatorId: string): Promise<EarningsTotals> {
+  async totals(payeeId: string): Promise<EarningsTotals> {
     const [{ sent, queued, failed, approved }, details] = await Promise.all([
-      balanceOf.one(this.db, { creatorId }),
-      detailsOf.first(this.db, { creatorId }),
+      balanceOf.one(this.db, { payeeId }),
+      detailsOf.first(this.db, { payeeId }),
     ]);
     return {
       paidPaise: sent,
@@ -134,6 +145,11 @@ export class Earnings {
   async payoutOfDeal(dealId: string): Promise<PayoutSummary | null> {
     const row = await payoutByDeal.first(this.db, { dealId });
     return row ? this.summaryOf(row) : null;
+  }
+
+  async payoutsOfReferrals(ids: string[]): Promise<Map<string | null, PayoutSummary>> {
+    const rows = await payoutsByReferral.all(this.db, { ids });
+    return new Map(rows.map((row) => [row.referralId, this.summaryOf(row)]));
   }
 
   private summaryOf<T extends PayoutRow>(row: T): T & PayoutSummary {

@@ -57,7 +57,7 @@ export class PayoutAttempts {
     const details = await tx
       .selectFrom('payoutDetails')
       .selectAll()
-      .where('creatorId', '=', payout.creatorId)
+      .where('payeeId', '=', payout.payeeId)
       .executeTakeFirst();
     if (!details || attempts.some((failed) => failed.detailsVersion === details.version)) {
       await updatePayout(tx, payout, { nextCheckAt: null });
@@ -104,16 +104,20 @@ export class PayoutAttempts {
         .set({ gatewayId, utr: utr ?? attempt.utr, ...changes })
         .where('id', '=', attemptId)
         .execute();
-    const { amountPaise, dealId, creatorId } = payout;
+    const { amountPaise, dealId, payeeId } = payout;
     const posting = { sourceId: attemptId, dealId, amountPaise };
-    const facts = { amountPaise, destination: attempt.maskedDestination };
+    const facts = {
+      amountPaise,
+      destination: attempt.maskedDestination,
+      isReward: dealId === null,
+    };
 
     if (status === 'failed') {
       await update({ status: 'failed' });
       if (attempt.status === 'sent') await this.ledger.post(tx, 'payoutReturned', posting);
       // Looked at once more, since the details may have been corrected while this attempt was out.
       await updatePayout(tx, payout, { status: 'failed', nextCheckAt: this.clock.now() });
-      await this.notifier.tell(tx, { userIds: [creatorId] }, payoutFailed, facts);
+      await this.notifier.tell(tx, { userIds: [payeeId] }, payoutFailed, facts);
     } else if (attempt.sentAt) {
       const isFinal = later(attempt.sentAt, REVERSIBLE_MS) <= this.clock.now();
       await update({});
@@ -122,7 +126,7 @@ export class PayoutAttempts {
       await update({ status: 'sent', sentAt: this.clock.now() });
       await this.ledger.post(tx, 'payoutSent', posting);
       await updatePayout(tx, payout, { status: 'sent', nextCheckAt: this.fromNow(DAY_MS) });
-      await this.notifier.tell(tx, { userIds: [creatorId] }, payoutSent, facts);
+      await this.notifier.tell(tx, { userIds: [payeeId] }, payoutSent, facts);
     } else {
       await update({});
     }

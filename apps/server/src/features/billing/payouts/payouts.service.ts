@@ -3,22 +3,31 @@ import { later, MINUTE_MS } from '@seedha/domain';
 import { anyOf, Clock, Database, Jobs, newId, type Job, type Tx } from '../../../platform';
 import type { Deal } from '../../deals';
 import { Notifier } from '../../notifications';
+import { Ledger } from '../ledger.service';
 import { payoutNeedsDetails } from '../notices';
 import { PayoutAttempts } from './payout-attempts.service';
 
 const RETRY_MS = 5 * MINUTE_MS;
 const CHECKS_PER_SWEEP = 1000;
 
-/** What creators are owed, and when to look at it again. A payout with a `nextCheckAt` is never forgotten. */
+interface Obligation {
+  payeeId: string;
+  amountPaise: number;
+  dealId?: string;
+  referralId?: string;
+}
+
+/** What people are owed, and when to look at it again. A payout with a `nextCheckAt` is never forgotten. */
 @Injectable()
 export class Payouts {
   private readonly advancing: Job<{ payoutId: string }>;
-  private readonly resuming: Job<{ creatorId: string }>;
+  private readonly resuming: Job<{ payeeId: string }>;
 
   constructor(
     private readonly db: Database,
     private readonly clock: Clock,
     private readonly notifier: Notifier,
+    private readonly ledger: Ledger,
     attempts: PayoutAttempts,
     jobs: Jobs,
   ) {
@@ -27,22 +36,37 @@ export class Payouts {
       ({ payoutId }: { payoutId: string }) => attempts.advance(payoutId),
       { retryLimit: 3 },
     );
-    this.resuming = jobs.define('payouts.resume', ({ creatorId }: { creatorId: string }) =>
-      this.queueUnsent(creatorId),
+    this.resuming = jobs.define('payouts.resume', ({ payeeId }: { payeeId: string }) =>
+      this.queueUnsent(payeeId),
     );
     jobs.every('minute', 'payouts.sweep', () => this.queueDue());
   }
 
   /** The whole amount of the deal. Nothing is ever deducted. */
-  async owe(tx: Tx, { id: dealId, creatorId, amountPaise }: Deal): Promise<void> {
+  oweForDeal(tx: Tx, deal: Deal): Promise<void> {
+    return this.owe(tx, {
+      dealId: deal.id,
+      payeeId: deal.creatorId,
+      amountPaise: deal.amountPaise,
+    });
+  }
+
+  async oweReward(tx: Tx, reward: Obligation & { referralId: string }): Promise<void> {
+    await this.ledger.post(tx, 'rewardGranted', {
+      sourceId: reward.referralId,
+      amountPaise: reward.amountPaise,
+    });
+    await this.owe(tx, reward);
+  }
+
+  private async owe(tx: Tx, obligation: Obligation): Promise<void> {
+    const { payeeId, amountPaise, referralId } = obligation;
     const payoutId = newId();
     await tx
       .insertInto('payouts')
       .values({
         id: payoutId,
-        dealId,
-        creatorId,
-        amountPaise,
+        ...obligation,
         nextCheckAt: this.retryAt(),
         createdAt: this.clock.now(),
       })
@@ -52,23 +76,26 @@ export class Payouts {
     const details = await tx
       .selectFrom('payoutDetails')
       .select('version')
-      .where('creatorId', '=', creatorId)
+      .where('payeeId', '=', payeeId)
       .executeTakeFirst();
     if (!details)
-      await this.notifier.tell(tx, { userIds: [creatorId] }, payoutNeedsDetails, { amountPaise });
+      await this.notifier.tell(tx, { userIds: [payeeId] }, payoutNeedsDetails, {
+        amountPaise,
+        isReward: referralId !== undefined,
+      });
   }
 
   /** As a job, it looks after the new details commit, and so misses no payout made meanwhile. */
-  resume(tx: Tx, creatorId: string): Promise<void> {
-    return this.resuming.enqueue(tx, { creatorId });
+  resume(tx: Tx, payeeId: string): Promise<void> {
+    return this.resuming.enqueue(tx, { payeeId });
   }
 
-  private queueUnsent(creatorId: string): Promise<void> {
+  private queueUnsent(payeeId: string): Promise<void> {
     return this.db.inTransaction(async (tx) => {
       const unsent = tx
         .selectFrom('payouts')
         .select('id')
-        .where('creatorId', '=', creatorId)
+        .where('payeeId', '=', payeeId)
         .where('status', '!=', 'sent')
         .orderBy('id')
         .forNoKeyUpdate();

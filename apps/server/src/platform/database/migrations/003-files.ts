@@ -1,5 +1,5 @@
 export const files = /* sql */ `
-create type file_purpose as enum ('logo', 'avatar', 'draft', 'invoice');
+create type file_purpose as enum ('logo', 'avatar', 'draft', 'invoice', 'chat');
 
 create table files (
   id uuid primary key,

@@ -6,6 +6,7 @@ create table creators (
   name text not null,
   city text not null,
   languages text[] not null,
+  name_words tsvector not null,
   category_mask integer not null,
   bio text,
   verification verification not null default 'unverified',
@@ -22,7 +23,14 @@ create table instagram_links (
   instagram_id text not null unique,
   sealed_token text not null,
   linked_at timestamptz not null,
+  recent_posts jsonb not null default '[]',
   refresh_due_at timestamptz
 );
 create index on instagram_links (refresh_due_at) where refresh_due_at is not null;
+
+-- Outlasts the link, so that an account handed from user to user is new only once.
+create table instagram_first_holders (
+  instagram_id text primary key,
+  creator_id uuid not null
+);
 `;

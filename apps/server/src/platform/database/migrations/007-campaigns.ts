@@ -27,13 +27,18 @@ create table campaigns (
   applicants_waiting integer not null default 0 check (applicants_waiting >= 0),
   -- Made on publishing. It sorts by time, so the feed pages by it.
   listing_id uuid check ((status = 'draft') = (listing_id is null)),
+  -- Set some time after the deadline, to keep the feed's indexes small.
+  is_lapsed boolean not null default false,
+  words tsvector not null default '',
   created_at timestamptz not null,
   unique (brand_id, request_key)
 ) with (fillfactor = 85);
 create index on campaigns (brand_id, id);
 create index on campaigns (brand_id, status, id);
-create index on campaigns (listing_id) where status = 'live';
-create index on campaigns (category, listing_id) where status = 'live';
+create index on campaigns (listing_id) where status = 'live' and not is_lapsed;
+create index on campaigns (category, listing_id) where status = 'live' and not is_lapsed;
+create index on campaigns (city, listing_id) where status = 'live' and not is_lapsed;
+create index on campaigns using gin (words) where status = 'live' and not is_lapsed;
 
 create table applications (
   id uuid primary key,

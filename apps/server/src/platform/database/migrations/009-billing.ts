@@ -90,23 +90,27 @@ create type payout_status as enum ('queued', 'sent', 'failed');
 create type attempt_status as enum ('live', 'sent', 'failed');
 
 create table payout_details (
-  creator_id uuid primary key references creators,
+  payee_id uuid primary key references users,
   version integer not null,
   sealed_destination text not null,
   masked_destination text not null,
+  -- A keyed digest, which shows that two people share an account without opening either.
+  fingerprint text not null,
   held_until timestamptz
 );
+create index on payout_details (fingerprint);
 
 create table payouts (
   id uuid primary key,
-  deal_id uuid not null unique references deals,
-  creator_id uuid not null references creators,
+  deal_id uuid unique references deals,
+  referral_id uuid unique check (num_nonnulls(deal_id, referral_id) = 1),
+  payee_id uuid not null references users,
   amount_paise bigint not null check (amount_paise > 0),
   status payout_status not null default 'queued',
   next_check_at timestamptz,
   created_at timestamptz not null
 );
-create index on payouts (creator_id, id) include (status, amount_paise);
+create index on payouts (payee_id, id) include (status, amount_paise);
 create index on payouts (next_check_at) where next_check_at is not null;
 
 create table payout_attempts (

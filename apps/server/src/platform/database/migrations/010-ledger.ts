@@ -1,8 +1,10 @@
 export const ledger = /* sql */ `
 create type ledger_event as enum
-  ('invoice', 'receipt', 'settlement', 'refund_due', 'refund', 'payout', 'payout_reversal');
+  ('invoice', 'receipt', 'settlement', 'refund_due', 'refund', 'payout', 'payout_reversal',
+   'reward');
 create type ledger_account as enum
-  ('cash', 'receivable', 'unallocated', 'refunds_due', 'creator_payable', 'gst_payable');
+  ('cash', 'receivable', 'unallocated', 'refunds_due', 'payouts_due', 'gst_payable',
+   'rewards_expense');
 
 -- A row moves an amount between two accounts, so the ledger cannot be out of balance.
 create table ledger (

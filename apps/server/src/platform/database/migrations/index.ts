@@ -8,6 +8,9 @@ import { campaigns } from './007-campaigns';
 import { deals } from './008-deals';
 import { billing } from './009-billing';
 import { ledger } from './010-ledger';
+import { discovery } from './011-discovery';
+import { chat } from './012-chat';
+import { referrals } from './013-referrals';
 
 /** In the order in which they run. Only append. */
 export const migrations: Record<string, string> = {
@@ -21,4 +24,7 @@ export const migrations: Record<string, string> = {
   deals,
   billing,
   ledger,
+  discovery,
+  chat,
+  referrals,
 };

@@ -1,0 +1,2 @@
+export { ChatModule } from './chat.module';
+export { unreadChatsOf } from './threads.service';

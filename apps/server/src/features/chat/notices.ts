@@ -1,0 +1,25 @@
+import { appPaths } from '@seedha/api';
+import { defineNotice } from '../notifications';
+
+interface Facts {
+  threadId: string;
+  /** The creator, or the brand: never the teammate who wrote it. */
+  from: string;
+  text: string;
+  hasImage: boolean;
+}
+
+export const messageReceived = defineNotice<Facts>({
+  kind: 'message_received',
+  topic: 'chat',
+  targetPath: ({ threadId }) => appPaths.chat(threadId),
+  group: { key: ({ threadId }) => threadId, pushEveryMs: 10_000, alertEveryMs: 60_000 },
+  en: ({ from, text, hasImage }, events) => ({
+    title: events > 1 ? `${from} sent ${events} messages` : `${from} sent a message`,
+    body: text || (hasImage ? 'Photo' : 'Deal'),
+  }),
+  hi: ({ from, text, hasImage }, events) => ({
+    title: events > 1 ? `${from} ने ${events} मैसेज भेजे` : `${from} ने मैसेज भेजा`,
+    body: text || (hasImage ? 'फ़ोटो' : 'डील'),
+  }),
+});

@@ -1,0 +1,109 @@
+import { Injectable } from '@nestjs/common';
+import { later } from '@seedha/domain';
+import { sql } from 'kysely';
+import {
+  anyOf,
+  Clock,
+  Database,
+  Jobs,
+  query,
+  type Caller,
+  type Job,
+  type Row,
+  type Tx,
+} from '../../platform';
+import { noticeOf, wordNotice } from './notice';
+import { PushSender } from './push-sender';
+
+const PUSHES_PER_JOB = 100;
+
+const takeUnpushed = query((db, { ids, now }: { ids: string[]; now: Date }) =>
+  db
+    .updateTable('notifications')
+    .from('users')
+    .set({ unpushed: 0, pushedAt: now })
+    .whereRef('users.id', '=', 'notifications.userId')
+    .where('notifications.id', '=', anyOf(ids))
+    .returningAll('notifications')
+    .returning([
+      'users.language',
+      sql<string[]>`array(select token from push_tokens where user_id = users.id)`.as(
+        'deviceTokens',
+      ),
+    ]),
+);
+
+@Injectable()
+export class Pushes {
+  private readonly pushing: Job<{ ids: string[] }>;
+
+  constructor(
+    private readonly db: Database,
+    private readonly clock: Clock,
+    private readonly sender: PushSender,
+    jobs: Jobs,
+  ) {
+    this.pushing = jobs.define('notifications.push', ({ ids }: { ids: string[] }) =>
+      this.push(ids),
+    );
+  }
+
+  /** A device follows whoever signed in on it last, and a token dies with its session. */
+  register({ id: userId, sessionId }: Caller, token: string): Promise<void> {
+    return this.db.inTransaction(async (tx) => {
+      await tx
+        .deleteFrom('pushTokens')
+        .where('sessionId', '=', sessionId)
+        .where('token', '!=', token)
+        .execute();
+      await tx
+        .insertInto('pushTokens')
+        .values({ token, sessionId, userId })
+        .onConflict((row) => row.column('token').doUpdateSet({ sessionId, userId }))
+        .execute();
+    });
+  }
+
+  /** A notification that was pushed less than `gapMs` ago waits, and gathers events meanwhile. */
+  async queue(
+    tx: Tx,
+    rows: Pick<Row<'notifications'>, 'id' | 'pushedAt'>[],
+    gapMs = 0,
+  ): Promise<void> {
+    const now = this.clock.now().getTime();
+    const dueNow: string[] = [];
+    for (const { id, pushedAt } of rows) {
+      const waitMs = pushedAt ? pushedAt.getTime() + gapMs - now : 0;
+      if (waitMs > 0)
+        await this.pushing.enqueue(tx, { ids: [id] }, { afterSeconds: Math.ceil(waitMs / 1000) });
+      else dueNow.push(id);
+    }
+    while (dueNow.length > 0)
+      await this.pushing.enqueue(tx, { ids: dueNow.splice(0, PUSHES_PER_JOB) });
+  }
+
+  private async push(ids: string[]): Promise<void> {
+    const now = this.clock.now();
+    for (const row of await takeUnpushed.all(this.db, { ids, now })) {
+      if (row.readAt) continue;
+      const { id, kind, targetPath, brandId, deviceTokens, alertedAt } = row;
+      const { group } = noticeOf(kind);
+      const isQuiet = Boolean(group && alertedAt && later(alertedAt, group.alertEveryMs) > now);
+      await this.sender.send(row.userId, {
+        ...wordNotice(row),
+        kind,
+        targetPath,
+        brandId,
+        tag: id,
+        isQuiet,
+        deviceTokens,
+      });
+      if (group && !isQuiet)
+        await this.db
+          .updateTable('notifications')
+          .set({ alertedAt: now })
+          .where('id', '=', id)
+          .execute();
+    }
+  }
+}

@@ -1,0 +1,45 @@
+export const discovery = /* sql */ `
+-- Search walks an index in the order asked for, and the other figure's band comes first in it.
+-- So a filter on that figure skips whole bands, however the two figures are related.
+alter table creators
+  add engagement_rank double precision generated always as (coalesce(engagement_percent, -1)) stored,
+  add engagement_band integer generated always as
+    (width_bucket(coalesce(engagement_percent, -1), '{1,2,3,4,5,6,8,10,15,25}'::float8[])) stored,
+  add follower_band integer generated always as
+    (width_bucket(followers, '{1000,2000,5000,10000,20000,50000,100000,200000,500000,1000000}'::int[])) stored,
+  set (autovacuum_vacuum_scale_factor = 0.01, autovacuum_vacuum_insert_scale_factor = 0.01);
+
+create index on creators (engagement_band, followers, id, engagement_rank)
+  include (category_mask, languages) where verification = 'verified';
+create index on creators (city, engagement_band, followers, id, engagement_rank)
+  include (category_mask, languages) where verification = 'verified';
+create index on creators (follower_band, engagement_rank, id, followers)
+  include (category_mask, languages) where verification = 'verified';
+create index on creators (city, follower_band, engagement_rank, id, followers)
+  include (category_mask, languages) where verification = 'verified';
+create index on creators using gin (name_words) where verification = 'verified';
+
+create table shortlists (
+  id uuid primary key,
+  brand_id uuid not null references brands,
+  name text not null,
+  count integer not null default 0 check (count >= 0)
+);
+create unique index on shortlists (brand_id, lower(name));
+
+create table shortlist_items (
+  id uuid not null,
+  shortlist_id uuid not null references shortlists on delete cascade,
+  brand_id uuid not null,
+  creator_id uuid not null references creators,
+  primary key (brand_id, creator_id, shortlist_id)
+);
+create index on shortlist_items (shortlist_id, id);
+
+create table creator_notes (
+  brand_id uuid not null references brands,
+  creator_id uuid not null references creators,
+  note text not null,
+  primary key (brand_id, creator_id)
+);
+`;
