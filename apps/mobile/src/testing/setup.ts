@@ -42,7 +42,7 @@ jest.mock('react-native-webview', () => {
 
 jest.mock('expo-video', () => ({
   VideoView: require('react-native').View,
-  useVideoPlayer: () => ({}),
+  useVideoPlayer: jest.fn(() => ({ play: jest.fn(), addListener: () => ({ remove: jest.fn() }) })),
 }));
 
 // Nothing has a size here, and the list draws only what fits.

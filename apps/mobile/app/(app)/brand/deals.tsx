@@ -1,0 +1,1 @@
+export { BrandDealsScreen as default } from '@/features/deals/list/BrandDealsScreen';

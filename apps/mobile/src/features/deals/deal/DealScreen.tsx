@@ -1,0 +1,125 @@
+import { appPaths } from '@seedha/api';
+import { MINUTE_MS } from '@seedha/domain';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { api } from '@/api';
+import { InvoiceCard } from '@/features/billing';
+import { useDates } from '@/i18n';
+import { useSide } from '@/session';
+import { Card, Column, QueryState, Row, Screen, Section, Text, useIsWide } from '@/ui';
+import { otherSideOf, type Deal, type DealProps } from '../facts';
+import { DraftView } from '../media/DraftView';
+import { CancelDeal } from './CancelDeal';
+import { History } from './History';
+import { mainActionOf } from './mainAction';
+import { MoneySplit } from './MoneySplit';
+import { Terms } from './Terms';
+import { TurnCard } from './TurnCard';
+
+/** A running deal shows the other side's move soon. A finished one only renews its files' addresses. */
+function refreshEveryMs(deal: Deal | undefined): number {
+  const isRunning = deal?.waitingOn ?? (deal?.payout && deal.payout.status !== 'sent');
+  return isRunning ? MINUTE_MS / 4 : 10 * MINUTE_MS;
+}
+
+function LatestDraft({ deal }: DealProps): ReactNode {
+  const { t } = useTranslation('deals');
+  const dates = useDates();
+  const [draft] = deal.drafts;
+  if (!draft) return null;
+  return (
+    <Section
+      title={t('draftNumber', { version: draft.version })}
+      action={
+        <Text variant="small" tone="muted">
+          {dates.dayAndTime(draft.createdAt)}
+        </Text>
+      }
+    >
+      <Card flush>
+        <DraftView key={draft.version} draft={draft} />
+      </Card>
+    </Section>
+  );
+}
+
+function DealBody({ deal }: DealProps): ReactNode {
+  const isWide = useIsWide();
+  const hasDraft = deal.drafts.length > 0;
+  const work = (
+    <>
+      <TurnCard deal={deal} />
+      <LatestDraft deal={deal} />
+    </>
+  );
+  const money = (
+    <>
+      <MoneySplit deal={deal} />
+      {deal.invoice && <InvoiceCard invoice={deal.invoice} />}
+    </>
+  );
+  const terms = <Terms deal={deal} />;
+  const history = <History deal={deal} />;
+  const cancel = deal.moves.includes('cancel') && <CancelDeal deal={deal} />;
+
+  if (!isWide) {
+    return (
+      <>
+        {work}
+        {money}
+        {terms}
+        {history}
+        {cancel}
+      </>
+    );
+  }
+  // The terms sit beside a draft, to check it against. Until there is one, they take its place.
+  return (
+    <Row align="flex-start" gap="xl">
+      <Column gap="xl" grow>
+        {work}
+        {!hasDraft && terms}
+        {history}
+      </Column>
+      <Column gap="xl" style={{ width: 380, maxWidth: '45%' }}>
+        {money}
+        {hasDraft && terms}
+        {cancel}
+      </Column>
+    </Row>
+  );
+}
+
+export function DealScreen(): ReactNode {
+  const { t } = useTranslation('deals');
+  const { dealId } = useLocalSearchParams<{ dealId: string }>();
+  const side = useSide();
+  const isWide = useIsWide();
+  const query = api.useQuery(
+    'get',
+    '/deals/{dealId}',
+    { params: { path: { dealId } } },
+    { refetchInterval: ({ state }) => refreshEveryMs(state.data) },
+  );
+  const deal = query.data;
+  const action = deal && mainActionOf(deal);
+  return (
+    <Screen
+      title={deal?.campaign.title ?? t('dealTitle')}
+      subtitle={deal && otherSideOf(deal)}
+      back={(deal?.viewer ?? side) === 'brand' ? appPaths.brandDeals : appPaths.work}
+      width="full"
+      onRefresh={query.refetch}
+      footer={
+        action && (
+          <Column key={dealId} gap="xs" style={isWide && { width: 380, alignSelf: 'flex-end' }}>
+            {action}
+          </Column>
+        )
+      }
+    >
+      <QueryState query={query}>{(loaded) => <DealBody key={dealId} deal={loaded} />}</QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,99 @@
+import { isBarter, type DealStatus } from '@seedha/domain';
+import Check from 'lucide-react-native/icons/check';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Column, Icon, radius, Row, Text, useColors } from '@/ui';
+import type { Deal, DealProps } from '../facts';
+
+type Step = 'accepted' | 'draft' | 'approved' | 'paid' | 'cancelled';
+
+const stepsDone: Record<DealStatus, number> = {
+  in_progress: 1,
+  changes_requested: 1,
+  submitted: 2,
+  approved: 3,
+  paid: 4,
+  cancelled: Infinity,
+};
+
+function stepsOf(deal: Deal): Step[] {
+  if (deal.status === 'cancelled')
+    return deal.drafts.length > 0 ? ['accepted', 'draft', 'cancelled'] : ['accepted', 'cancelled'];
+  return isBarter(deal)
+    ? ['accepted', 'draft', 'approved']
+    : ['accepted', 'draft', 'approved', 'paid'];
+}
+
+export function ProgressLine({ deal }: DealProps): ReactNode {
+  const { t } = useTranslation('deals');
+  const colors = useColors();
+  const steps = stepsOf(deal);
+  const done = stepsDone[deal.status];
+  const finished = deal.status === 'cancelled' ? colors.muted : colors.money;
+  const ink = deal.waitingOn ? colors.primary : finished;
+
+  const lineInto = (index: number): ReactNode => {
+    const color = index <= done ? ink : colors.hairline;
+    const isBetweenSteps = index > 0 && index < steps.length;
+    return <View style={[styles.line, isBetweenSteps && { backgroundColor: color }]} />;
+  };
+
+  return (
+    <Row role="list" gap="none" align="flex-start">
+      {steps.map((step, index) => {
+        const pending = index === done ? 'next' : 'later';
+        const state = index < done ? 'done' : pending;
+        return (
+          <Column
+            key={step}
+            accessible
+            role="listitem"
+            aria-label={t(`steps.${state}`, { step: t(`steps.${step}`) })}
+            gap="xs"
+            grow
+          >
+            <Row gap="none">
+              {lineInto(index)}
+              <View
+                style={[
+                  styles.dot,
+                  { borderColor: state === 'later' ? colors.hairline : ink },
+                  state === 'done' && { backgroundColor: ink },
+                ]}
+              >
+                {state === 'done' && (
+                  <Icon icon={step === 'cancelled' ? X : Check} size={14} color={colors.surface} />
+                )}
+                {state === 'next' && <View style={[styles.core, { backgroundColor: ink }]} />}
+              </View>
+              {lineInto(index + 1)}
+            </Row>
+            <Text
+              variant="caption"
+              align="center"
+              tone={state === 'later' ? 'muted' : 'ink'}
+              maxFontSizeMultiplier={1.3}
+            >
+              {t(`steps.${step}`)}
+            </Text>
+          </Column>
+        );
+      })}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flex: 1, height: 2 },
+  dot: {
+    width: 24,
+    height: 24,
+    borderWidth: 2,
+    borderRadius: radius.pill,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  core: { width: 10, height: 10, borderRadius: radius.pill },
+});

@@ -1,0 +1,52 @@
+import CircleDot from 'lucide-react-native/icons/circle-dot';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Divider } from 'react-native-paper';
+import { Button, Card, Column, Heading, Icon, Row, space, Text } from '@/ui';
+import type { DealProps } from '../facts';
+
+const foldedLines = 6;
+const longBriefChars = 400;
+
+function Brief({ text }: { text: string }): ReactNode {
+  const { t } = useTranslation('deals');
+  const [isOpen, setIsOpen] = useState(false);
+  const isLong = text.length > longBriefChars;
+  return (
+    <Column gap="xs">
+      <Heading variant="strong">{t('terms.brief')}</Heading>
+      <Text selectable numberOfLines={isLong && !isOpen ? foldedLines : undefined}>
+        {text}
+      </Text>
+      {isLong && (
+        <Button
+          variant="text"
+          label={t(isOpen ? 'terms.readLess' : 'terms.readAll')}
+          onPress={() => setIsOpen(!isOpen)}
+          style={{ alignSelf: 'flex-start', marginLeft: -space.md, marginBottom: -space.sm }}
+        />
+      )}
+    </Column>
+  );
+}
+
+export function Terms({ deal }: DealProps): ReactNode {
+  const { t } = useTranslation('deals');
+  return (
+    <Card>
+      <Column gap="xs">
+        <Heading variant="strong">{t('terms.deliverables')}</Heading>
+        {deal.deliverables.map((deliverable, index) => (
+          <Row key={index} gap="sm" align="flex-start">
+            <Column style={{ paddingTop: space.xs }}>
+              <Icon icon={CircleDot} size={16} tone="primary" />
+            </Column>
+            <Text>{deliverable}</Text>
+          </Row>
+        ))}
+      </Column>
+      <Divider />
+      <Brief text={deal.campaign.brief} />
+    </Card>
+  );
+}

@@ -1,0 +1,80 @@
+import type { Schemas } from '@seedha/api';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Divider } from 'react-native-paper';
+import { useDates } from '@/i18n';
+import { Card, Column, Fact, Notice, Text } from '@/ui';
+import { nameOf, wordsOf, type Deal, type DealProps } from '../facts';
+import { Quote } from '../Quote';
+import { dealStatusOf, standingOf } from '../standing';
+import { StatusBadge } from '../StatusBadge';
+import { ProgressLine } from './ProgressLine';
+
+type PayoutNews = 'sent' | 'sentToCreator' | 'details' | 'refused' | 'hold';
+
+/** Null while the payout is simply on its way. */
+function payoutNewsOf({ payout, viewer }: Deal): PayoutNews | null {
+  if (payout?.status === 'sent') return viewer === 'creator' ? 'sent' : 'sentToCreator';
+  if (payout?.waitingFor === 'details') return payout.status === 'failed' ? 'refused' : 'details';
+  return payout?.waitingFor === 'hold' ? 'hold' : null;
+}
+
+function useTurnSentence(deal: Deal): string {
+  const { t } = useTranslation('deals');
+  const dates = useDates();
+  const standing = standingOf(deal);
+  const lastMove = deal.history.at(-1);
+  const words = {
+    ...wordsOf(deal),
+    due: dates.day(deal.dueOn),
+    since: lastMove ? dates.day(lastMove.at) : '',
+    name: lastMove ? nameOf(deal, lastMove.by) : '',
+  };
+  if (standing === 'cancelled') return t('turn.cancelled', words);
+  const news = payoutNewsOf(deal);
+  return news ? t(`turn.payout.${news}`, words) : t(`turn.${deal.viewer}.${standing}`, words);
+}
+
+/** The changes that were asked for last, while they still matter. */
+export function OpenFeedback({ deal }: DealProps): ReactNode {
+  const { t } = useTranslation('deals');
+  const draft = deal.drafts.find(({ feedback }) => feedback);
+  const isOpen = deal.status === 'changes_requested' || deal.status === 'submitted';
+  if (!isOpen || !draft?.feedback) return null;
+  return <Quote label={t('turn.askedOn', { version: draft.version })}>{draft.feedback}</Quote>;
+}
+
+function PayoutReceipt({ destination, sentAt, utr }: Schemas['Payout']): ReactNode {
+  const { t } = useTranslation('deals');
+  const dates = useDates();
+  if (!destination || !sentAt) return null;
+  return (
+    <Column gap="xs">
+      <Fact label={t('payout.destination')}>{destination}</Fact>
+      <Fact label={t('payout.sentAt')}>{dates.dayAndTime(sentAt)}</Fact>
+      {utr ? <Fact label={t('payout.utr')}>{utr}</Fact> : null}
+    </Column>
+  );
+}
+
+/** Where the deal stands, and whose move it is. */
+export function TurnCard({ deal }: DealProps): ReactNode {
+  const { t } = useTranslation('deals');
+  const sentence = useTurnSentence(deal);
+  const reason = deal.status === 'cancelled' && deal.history.at(-1)?.note;
+  const isOthersJob = deal.waitingOn === deal.viewer && deal.moves.length === 0;
+  return (
+    <Card>
+      <ProgressLine deal={deal} />
+      <Divider />
+      <Column gap="sm" role="status">
+        <StatusBadge {...dealStatusOf(deal, deal.viewer)} />
+        <Text variant="strong">{sentence}</Text>
+      </Column>
+      <OpenFeedback deal={deal} />
+      {reason ? <Quote label={t('turn.reason')}>{reason}</Quote> : null}
+      {deal.payout?.status === 'sent' && <PayoutReceipt {...deal.payout} />}
+      {isOthersJob && <Notice tone="muted" message={t('turn.readOnly')} />}
+    </Card>
+  );
+}

@@ -1,0 +1,31 @@
+import { appPaths, type Schemas } from '@seedha/api';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PayButton } from '@/features/billing';
+import { openTab } from '@/platform/navigation';
+import { Button } from '@/ui';
+import { SendDraft } from '../draft/SendDraft';
+import type { Deal } from '../facts';
+import { ReviewDraft } from './ReviewDraft';
+
+function PayoutDetailsButton({ payout }: { payout: Schemas['Payout'] }): ReactNode {
+  const { t } = useTranslation('deals');
+  return (
+    <Button
+      label={t(payout.status === 'failed' ? 'payout.checkDetails' : 'payout.addDetails')}
+      onPress={() => openTab(appPaths.earnings)}
+    />
+  );
+}
+
+/** What to pin under the deal, from the moves that the server allows. Null when there is nothing to do. */
+export function mainActionOf(deal: Deal): ReactElement | null {
+  const { moves, payout, drafts } = deal;
+  const version = drafts[0]?.version ?? 0;
+  if (moves.includes('submitDraft')) return <SendDraft key={version} deal={deal} />;
+  // The key closes an open dialog when a newer draft arrives, so a verdict is on the one that was seen.
+  if (moves.includes('approve')) return <ReviewDraft key={version} deal={deal} version={version} />;
+  if (moves.includes('pay'))
+    return <PayButton dealIds={[deal.id]} totalPaise={deal.totalPaise} payment={deal.payment} />;
+  return payout?.waitingFor === 'details' ? <PayoutDetailsButton payout={payout} /> : null;
+}

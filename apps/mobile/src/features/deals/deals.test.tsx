@@ -1,0 +1,195 @@
+import type { Schemas } from '@seedha/api';
+import { onlineManager } from '@tanstack/react-query';
+import { act } from '@testing-library/react-native';
+import { useVideoPlayer } from 'expo-video';
+import { Video } from 'react-native-compressor';
+import {
+  brand,
+  brandMe,
+  creator,
+  creatorMe,
+  fakeUploads,
+  fileOnDisk,
+  renderApp,
+  screen,
+  willPick,
+} from '@/testing';
+
+const MB = 1024 * 1024;
+const at = '2027-01-04T10:00:00Z';
+
+const accepted: Schemas['Deal'] = {
+  id: '00000000-0000-4000-8000-000000000010',
+  status: 'in_progress',
+  waitingOn: 'creator',
+  dueOn: '2099-01-11',
+  amountPaise: 10_000_00,
+  gstPaise: 1_800_00,
+  totalPaise: 11_800_00,
+  barterItem: null,
+  deliverables: ['1 Reel'],
+  daysToDeliver: 7,
+  viewer: 'creator',
+  moves: ['submitDraft', 'cancel'],
+  campaign: { id: brand.id, title: 'Morning chai', category: 'food', brief: 'Brew a cup.' },
+  brand,
+  creator,
+  drafts: [],
+  history: [{ status: 'in_progress', by: 'brand', note: null, at }],
+  invoice: null,
+  payment: null,
+  payout: null,
+};
+
+const videoOf = (id: string) => ({ id, kind: 'video', url: `/files/${id}`, previewUrl: null });
+
+const submitted = {
+  ...accepted,
+  status: 'submitted',
+  waitingOn: 'brand',
+  moves: ['cancel'],
+  drafts: [{ version: 1, caption: '', files: [videoOf('reel')], links: [], createdAt: at }],
+};
+
+const button = (name: string) => screen.findByRole('button', { name });
+const waitOutRetries = () => act(() => jest.advanceTimersByTimeAsync(10_000));
+
+function openDeal(deal, me = creatorMe) {
+  return renderApp({ at: `/deals/${deal.id}`, me, server: { getDeal: () => deal } });
+}
+
+async function startDraft(server = {}) {
+  let deal = accepted;
+  const app = await renderApp({
+    at: `/deals/${deal.id}`,
+    me: creatorMe,
+    server: {
+      getDeal: () => deal,
+      finishUpload: ({ body }) => videoOf(body.uploadId),
+      submitDraft: () => {
+        deal = submitted;
+        return { version: 1 };
+      },
+      ...server,
+    },
+  });
+  const tus = fakeUploads();
+  await app.user.press(await button('Send a draft'));
+  const pick = async (name: string, size: number) => {
+    willPick(name, size);
+    await app.user.press(await button('Add photos or videos'));
+  };
+  return { ...app, tus, pick };
+}
+
+test('a video is compressed and uploaded, and then sent with its caption', async () => {
+  const { user, calls, tus, pick } = await startDraft();
+  jest.mocked(Video.compress).mockResolvedValueOnce(fileOnDisk('small.mp4', 50_000));
+  await pick('reel.mp4', MB);
+  await screen.findByText('Uploaded');
+  await user.paste(screen.getByLabelText('Caption'), '#Ad Chai time');
+  await user.press(await button('Send for review'));
+
+  expect(await screen.findByText('In review')).toBeOnTheScreen();
+  expect(tus.receivedBytes).toBe(50_000);
+  expect(calls('submitDraft')).toMatchObject([
+    { body: { fileIds: [calls('finishUpload')[0].body.uploadId], caption: '#Ad Chai time' } },
+  ]);
+});
+
+test('a failed upload holds the draft back, and Retry carries on from where it stopped', async () => {
+  const { user, calls, tus, pick } = await startDraft();
+  tus.failAfterBytes = 2 * MB;
+  await pick('reel.mp4', 5 * MB);
+  expect(await screen.findByRole('progressbar', { name: 'reel.mp4' })).toBeOnTheScreen();
+  expect(await button('Send for review')).toBeDisabled();
+  await waitOutRetries();
+
+  expect(screen.getByText(/The upload stopped/)).toBeOnTheScreen();
+  expect(await button('Send for review')).toBeDisabled();
+
+  tus.failAfterBytes = Infinity;
+  await user.press(await button('Retry reel.mp4'));
+  await screen.findByText('Uploaded');
+  await user.press(await button('Send for review'));
+
+  expect(await screen.findByText('In review')).toBeOnTheScreen();
+  expect(tus.receivedBytes).toBe(5 * MB);
+  expect(calls('submitDraft')).toHaveLength(1);
+});
+
+test('an oversized file is refused before it is sent, and the caption stays', async () => {
+  const { user, tus, pick } = await startDraft();
+  await user.paste(screen.getByLabelText('Caption'), 'Keep me');
+  await pick('film.mp4', 200 * MB + 1);
+
+  expect(await screen.findByText(/The file is over 200 MB/)).toBeOnTheScreen();
+  expect(tus.receivedBytes).toBe(0);
+  expect(screen.queryByRole('button', { name: 'Retry film.mp4' })).toBeNull();
+
+  await user.press(await button('Remove film.mp4'));
+  await user.press(await button('Send for review'));
+  expect(await screen.findByText('Add a file or a link.')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Caption')).toHaveDisplayValue('Keep me');
+});
+
+test('sending again after a lost reply repeats the same request', async () => {
+  const { user, calls, pick } = await startDraft({
+    submitDraft: () => Promise.reject(new Error('No network')),
+  });
+  await pick('reel.mp4', 10_000);
+  await screen.findByText('Uploaded');
+  await user.press(await button('Send for review'));
+  expect(await screen.findByText(/Couldn’t reach the server/)).toBeOnTheScreen();
+  await user.press(await button('Send for review'));
+
+  const [first, second] = calls('submitDraft');
+  expect(first.body.requestKey).toBeDefined();
+  expect(second.body).toEqual(first.body);
+});
+
+test('offline, a draft cannot be started, and the button says why', async () => {
+  await openDeal(accepted);
+  await button('Send a draft');
+  act(() => onlineManager.setOnline(false));
+
+  expect(await button('Send a draft')).toBeDisabled();
+  expect(screen.getAllByText('Go online to do this')).not.toEqual([]);
+  await act(async () => onlineManager.setOnline(true));
+});
+
+test('a video is not loaded until it is played', async () => {
+  jest.mocked(useVideoPlayer).mockClear();
+  const { user } = await openDeal(submitted);
+  const play = await button('Play video');
+  expect(useVideoPlayer).not.toHaveBeenCalled();
+
+  await user.press(play);
+  expect(useVideoPlayer).toHaveBeenCalledWith(expect.stringMatching(/^http.*\/files\/reel$/));
+});
+
+test('a late draft says when it was due', async () => {
+  await openDeal({ ...accepted, dueOn: '2020-03-31' });
+
+  expect(await screen.findByText('Draft overdue')).toBeOnTheScreen();
+  expect(screen.getByText(/was due on 31 Mar 2020/)).toBeOnTheScreen();
+});
+
+test('a teammate with no moves sees the draft, but no way to decide on it', async () => {
+  await openDeal({ ...submitted, viewer: 'brand', moves: [] }, brandMe);
+
+  expect(await screen.findByText(/someone else on the team/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /Approve|Request changes|Cancel/ })).toBeNull();
+});
+
+test.each([
+  [{ status: 'queued', waitingFor: 'details' }, /where to send your ₹10,000/],
+  [{ status: 'failed', waitingFor: 'details' }, /bank did not accept ₹10,000/],
+  [{ status: 'queued', waitingFor: 'hold' }, /24 hours after the change/],
+  [{ status: 'queued', waitingFor: 'bank' }, /₹10,000 is on its way to you/],
+  [{ status: 'sent', destination: 'as•••@upi', sentAt: at }, 'as•••@upi'],
+])('a creator is told how the payout stands: %o', async (payout, words) => {
+  await openDeal({ ...submitted, status: 'paid', waitingOn: null, moves: [], payout });
+
+  expect(await screen.findByText(words)).toBeOnTheScreen();
+});

@@ -1,0 +1,35 @@
+import type { Schemas } from '@seedha/api';
+import { formatRupees, type DealActor } from '@seedha/domain';
+
+export type Deal = Schemas['Deal'];
+
+export interface DealProps {
+  deal: Deal;
+}
+
+/** The system only ever records the brand's payment. */
+export function nameOf(deal: Deal, actor: DealActor): string {
+  return actor === 'creator' ? deal.creator.name : deal.brand.name;
+}
+
+export function otherSideOf(deal: Deal): string {
+  return nameOf(deal, deal.viewer === 'creator' ? 'brand' : 'creator');
+}
+
+/** The names and amounts that sentences about a deal fill in. */
+export function wordsOf(
+  deal: Deal,
+): Record<'brand' | 'creator' | 'amount' | 'gst' | 'total' | 'item', string> {
+  return {
+    brand: deal.brand.name,
+    creator: deal.creator.name,
+    amount: formatRupees(deal.amountPaise),
+    gst: formatRupees(deal.gstPaise),
+    total: formatRupees(deal.totalPaise),
+    item: deal.barterItem ?? '',
+  };
+}
+
+export function pathTo(deal: Deal): { path: { dealId: string } } {
+  return { path: { dealId: deal.id } };
+}
