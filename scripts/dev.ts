@@ -66,4 +66,4 @@ async function shutDown(): Promise<void> {
 }
 
 for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void shutDown());
-console.log(`App: ${origin}\nConsole: ${origin}/admin/`);
+console.log(`App: ${origin}\nConsole: ${origin}/admin`);
