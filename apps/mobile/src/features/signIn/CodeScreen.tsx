@@ -3,9 +3,9 @@ import { codeInput, formatPhone } from '@seedha/domain';
 import { Redirect } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useStore } from '@/lib/store';
-import { Button, Column, Screen, Text, TextField, useRequestForm } from '@/ui';
+import { Button, Column, Screen, Text, TextField, useIsWide, useRequestForm } from '@/ui';
 import { LocalCode, ResendCode } from './CodeHelp';
 import { sendCode, sentCode, signIn, type SentCode } from './signIn';
 import { SignInFailure } from './SignInFailure';
@@ -51,7 +51,15 @@ function CodeForm(sent: SentCode): ReactNode {
 
 export function CodeScreen(): ReactNode {
   const sent = useStore(sentCode);
-  return sent ? <CodeForm {...sent} /> : <Redirect href={appPaths.welcome} />;
+  const { height } = useWindowDimensions();
+  const isWide = useIsWide();
+  if (!sent) return <Redirect href={appPaths.welcome} />;
+  // On a laptop the short form sits level with the pitch, where the number was typed.
+  return (
+    <Column grow style={isWide && { paddingTop: height / 5 }}>
+      <CodeForm {...sent} />
+    </Column>
+  );
 }
 
 const styles = StyleSheet.create({

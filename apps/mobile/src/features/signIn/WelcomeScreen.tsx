@@ -5,6 +5,7 @@ import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLanguage } from '@/i18n';
 import { usePageTitle } from '@/platform/page';
 import { accountPaths } from '@/session';
 import {
@@ -38,6 +39,12 @@ function PhoneForm(): ReactNode {
     quiet: true,
     refresh: false,
   });
+  // An error that is showing follows the language switch.
+  const language = useLanguage();
+  const { getFieldState, trigger } = form;
+  useEffect(() => {
+    if (getFieldState('phone').invalid) void trigger();
+  }, [language, getFieldState, trigger]);
   return (
     <Column>
       <Heading level={1} variant={isWide ? 'title' : 'heading'}>

@@ -82,7 +82,9 @@ test('a revoked session returns to Welcome and leaves the secure store', async (
 
 test('the language switch turns Welcome to Hindi', async () => {
   const { user } = await renderApp();
+  await askForCode(user, '90000');
   await user.press(await screen.findByRole('button', { name: 'हिंदी' }));
 
   expect(screen.getByRole('button', { name: 'कोड पाएँ' })).toBeOnTheScreen();
+  expect(await screen.findByText('10 अंकों का भारतीय मोबाइल नंबर डालें।')).toBeOnTheScreen();
 });

@@ -9,14 +9,13 @@ export const account = {
   welcome: {
     title: 'Sign in or join free',
     phone: 'Mobile number',
-    phoneHint: 'We’ll send a code on WhatsApp, or by SMS if that fails.',
+    phoneHint: 'We’ll send a code on WhatsApp or by SMS.',
     getCode: 'Get code',
     failed: 'Couldn’t sign in, retry',
   },
   local: {
     title: 'This is a trial copy',
-    message:
-      'No real money or messages move. Use any number, and its code appears on the next screen.',
+    message: 'No real money or messages move. Any number works: its code shows next.',
     samples: 'Or try a made-up account',
     sampleRole: '{{role}} · made up',
     code: 'Your code is {{code}}',
@@ -41,8 +40,8 @@ export const account = {
   role: {
     title: 'What brings you here?',
     label: 'Choose one. It can’t be changed later.',
-    creator: 'Find paid deals and keep every rupee',
-    brand: 'Post campaigns and hire verified creators',
+    creator: 'Find deals, keep every rupee',
+    brand: 'Hire verified creators directly',
     agency: 'Run several brands with one login',
     noticeTitle: 'What we keep, and why',
     notice: {

@@ -1,7 +1,7 @@
 export const creatorProfile = {
   setupTitle: 'Tell brands about you',
   editTitle: 'Edit profile',
-  editHint: 'Name, city, languages and categories',
+  editHint: 'Name, city and categories',
   name: 'Your name',
   city: 'City',
   languages: 'Languages you post in',

@@ -3,7 +3,7 @@ import type { Translation } from '../translation';
 
 export const account: Translation<typeof english> = {
   pitch: {
-    headline: 'ब्रांड डील, बिना किसी बिचौलिए के',
+    headline: 'ब्रांड डील,\nबिना किसी बिचौलिए के',
     promise: 'क्रिएटर को तय रकम का हर रुपया। ब्रांड को वेरिफ़ाइड क्रिएटर और GST इनवॉइस।',
     agreed: 'ब्रांड का ऑफ़र',
     received: 'क्रिएटर को मिले',
@@ -41,10 +41,10 @@ export const account: Translation<typeof english> = {
     agency: 'एजेंसी',
   },
   role: {
-    title: 'आप यहाँ किसलिए आए हैं?',
+    title: 'आप क्या करते हैं?',
     label: 'एक चुनें। इसे बाद में बदला नहीं जा सकता।',
     creator: 'पेड डील पाएँ और हर रुपया अपने पास रखें',
-    brand: 'कैंपेन डालें और वेरिफ़ाइड क्रिएटर चुनें',
+    brand: 'सीधे वेरिफ़ाइड क्रिएटर चुनें',
     agency: 'एक लॉगिन से कई ब्रांड चलाएँ',
     noticeTitle: 'हम क्या रखते हैं, और क्यों',
     notice: {
@@ -55,7 +55,7 @@ export const account: Translation<typeof english> = {
     consent: 'मैं अपनी जानकारी के इस इस्तेमाल से सहमत हूँ',
     adult: 'मेरी उम्र 18 साल या ज़्यादा है',
   },
-  step: '{{steps}} में से चरण {{step}}',
+  step: 'चरण {{step}} / {{steps}}',
   profile: {
     title: 'प्रोफ़ाइल',
     settings: 'सेटिंग',

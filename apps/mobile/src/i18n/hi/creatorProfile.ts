@@ -2,9 +2,9 @@ import type { creatorProfile as english } from '../en/creatorProfile';
 import type { Translation } from '../translation';
 
 export const creatorProfile: Translation<typeof english> = {
-  setupTitle: 'ब्रांड को अपने बारे में बताएँ',
+  setupTitle: 'अपने बारे में बताएँ',
   editTitle: 'प्रोफ़ाइल बदलें',
-  editHint: 'नाम, शहर, भाषाएँ और कैटेगरी',
+  editHint: 'नाम, शहर और कैटेगरी',
   name: 'आपका नाम',
   city: 'शहर',
   languages: 'आप किन भाषाओं में पोस्ट करते हैं',
