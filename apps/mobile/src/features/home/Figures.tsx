@@ -22,11 +22,11 @@ export function Figures({ figures }: { figures: Figure[] }): ReactNode {
             aria-label={`${label}: ${value}`}
             style={[styles.cell, { borderColor }]}
           >
-            <Text variant="title" tone={tone} style={styles.value}>
-              {value}
-            </Text>
             <Text variant="small" tone="muted">
               {label}
+            </Text>
+            <Text variant="title" tone={tone} style={styles.value}>
+              {value}
             </Text>
           </Touchable>
         ))}
@@ -39,6 +39,9 @@ const styles = StyleSheet.create({
   // The outer cells' lines slip under the card's edge.
   grid: { marginTop: -1, marginLeft: -1 },
   cell: {
+    // The number is drawn first, but read after its label.
+    flexDirection: 'column-reverse',
+    justifyContent: 'flex-end',
     flexGrow: 1,
     minWidth: '50%',
     paddingHorizontal: space.lg,
