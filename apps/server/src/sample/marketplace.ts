@@ -1,17 +1,15 @@
-import type { Actors } from './actors';
+import { applicationsAndDeals } from './chapters/applications';
+import { brandsJoin } from './chapters/brands';
+import { campaignsRun } from './chapters/campaigns';
+import { creatorsJoin } from './chapters/creators';
+import { notificationsAreRead } from './chapters/notifications';
+import type { Chapter } from './story';
 
-export async function playMarketplace(actors: Actors): Promise<void> {
-  const creator = await actors.creator({ phone: '+919000000001', name: 'Meera Sharma' });
-  const brand = await actors.brand({ phone: '+919000000002', name: 'Chai Chowk' });
-  for (const status of [
-    'in_progress',
-    'submitted',
-    'changes_requested',
-    'approved',
-    'paid',
-    'cancelled',
-  ] as const) {
-    await actors.deal(status, { brand, creator });
-  }
-  await actors.campaign(brand);
-}
+/** Two months of a made-up marketplace. The timeline interleaves the chapters, so a new one can go anywhere. */
+export const chapters: Chapter[] = [
+  creatorsJoin,
+  brandsJoin,
+  campaignsRun,
+  applicationsAndDeals,
+  notificationsAreRead,
+];

@@ -8,6 +8,7 @@ import {
   type InstagramGrant,
 } from '../../features/creators';
 import { Clock } from '../../platform';
+import { drawAvatar } from '../art';
 import { decodeAccount, type MadeUpAccount } from './accounts';
 
 export const LOGIN_PATH = '/local/instagram';
@@ -19,8 +20,8 @@ const accountTypes = {
   personal: 'PERSONAL',
 };
 
-/** The figures follow from the name, so an account reads the same every time. */
-function describe({ username, followers, kind }: MadeUpAccount): InstagramAccount {
+/** The figures and the picture follow from the name, so an account reads the same every time. */
+async function describe({ username, followers, kind }: MadeUpAccount): Promise<InstagramAccount> {
   const seed = createHash('sha256').update(username).digest();
   const usualShare = 0.008 + 0.08 * (seed.readUInt8(31) / 255) ** 2;
   return {
@@ -28,7 +29,7 @@ function describe({ username, followers, kind }: MadeUpAccount): InstagramAccoun
     username,
     accountType: accountTypes[kind],
     followersCount: followers,
-    picture: null,
+    picture: await drawAvatar(username),
     posts: [...seed.subarray(0, ENGAGEMENT_POSTS)].map((luck) => {
       const likes = Math.round(followers * usualShare * (0.5 + luck / 255));
       return {
@@ -60,13 +61,13 @@ export class LocalInstagram extends InstagramSource {
     return this.grant(token, account?.kind === 'expiring' ? undefined : account);
   }
 
-  private grant(token: string, account: MadeUpAccount | undefined): Promise<InstagramGrant> {
-    if (!account) return Promise.reject(new InstagramRefusal());
+  private async grant(token: string, account: MadeUpAccount | undefined): Promise<InstagramGrant> {
+    if (!account) throw new InstagramRefusal();
     const lifetimeMs = account.kind === 'expiring' ? 2 * MINUTE_MS : 60 * DAY_MS;
-    return Promise.resolve({
+    return {
       token,
       tokenExpiresAt: later(this.clock.now(), lifetimeMs),
-      account: describe(account),
-    });
+      account: await describe(account),
+    };
   }
 }

@@ -1,0 +1,4 @@
+export { drawAvatar, portraitOf, type Portrait } from './avatar';
+export { drawLogo, type Emblem } from './logo';
+export { type PaletteName } from './palettes';
+export { drawPost } from './post';

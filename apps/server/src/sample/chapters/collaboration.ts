@@ -1,0 +1,118 @@
+import { drawPost } from '../../local/art';
+import type { Dice } from '../../local/dice';
+import type { BrandPerson } from '../actors';
+import { brands } from '../cast/brands';
+import type { SampleCampaign } from '../cast/campaign';
+import { typeOf } from '../cast/campaigns';
+import type { SampleCreator } from '../cast/creators';
+import { lines } from '../cast/words';
+import { dataOf, upload, type Person } from '../person';
+import { until, type Story } from '../story';
+
+export type Move = keyof Collaboration;
+
+/** One creator and one campaign, from the application onwards. Each method is one side's move. */
+export class Collaboration {
+  private applicationId = '';
+  private dealId = '';
+  private version = 0;
+
+  constructor(
+    private readonly story: Story,
+    private readonly campaign: SampleCampaign,
+    private readonly profile: SampleCreator,
+    private readonly dice: Dice,
+  ) {}
+
+  async apply(): Promise<void> {
+    const { actors, campaigns } = this.story;
+    const followers = this.profile.instagram?.followers ?? 0;
+    const quote = 500 * Math.round(followers ** 0.6 * this.dice.between(0.05, 0.08));
+    this.applicationId = await actors.apply(this.creator, campaigns.of(this.campaign.title), {
+      note: this.dice.chance(0.7) ? this.say('note') : undefined,
+      quote: typeOf(this.campaign) === 'open' ? String(quote) : undefined,
+    });
+  }
+
+  async withdraw(): Promise<void> {
+    const params = { path: { applicationId: this.applicationId } };
+    await this.creator.api.POST('/applications/{applicationId}/withdraw', { params });
+  }
+
+  async reject(): Promise<void> {
+    const params = { path: { applicationId: this.applicationId } };
+    await this.brand.api.POST('/applications/{applicationId}/reject', { params });
+  }
+
+  async accept(): Promise<void> {
+    this.dealId = await this.story.actors.accept(this.brand, this.applicationId);
+  }
+
+  async cancel(): Promise<void> {
+    const body = { reason: this.say('cancelled') };
+    await this.creator.api.POST('/deals/{dealId}/cancel', { params: this.params, body });
+  }
+
+  async draft(): Promise<void> {
+    const { name, category } = brands[this.campaign.brand];
+    const seed = `${this.campaign.title} ${this.profile.phone} ${++this.version}`;
+    const files = await Promise.all(
+      this.dice
+        .pick([[1], [1, 2], [1, 2, 3]], 3)
+        .map(async (slide) =>
+          upload(this.creator, 'draft', await drawPost(`${seed} ${slide}`, category)),
+        ),
+    );
+    await this.creator.api.POST('/deals/{dealId}/drafts', {
+      params: this.params,
+      body: {
+        fileIds: files.map(({ id }) => id),
+        links: this.dice.chance(0.3) ? [`drive.example/reel-cut-${this.version}`] : [],
+        caption: this.say('caption').replace('{brand}', name),
+      },
+    });
+  }
+
+  async requestChanges(): Promise<void> {
+    const body = { version: this.version, comment: this.say('changes') };
+    await this.brand.api.POST('/deals/{dealId}/request-changes', { params: this.params, body });
+  }
+
+  async approve(): Promise<void> {
+    const body = { version: this.version };
+    await this.brand.api.POST('/deals/{dealId}/approve', { params: this.params, body });
+  }
+
+  async failToPay(): Promise<void> {
+    await this.story.actors.pay(this.brand, [this.dealId], 'refuse');
+  }
+
+  async pay(): Promise<void> {
+    const { upiId, name: holderName } = this.profile;
+    const { api } = this.creator;
+    if (upiId && !(await dataOf(api.GET('/me/earnings'))).payoutDetails)
+      await api.PUT('/me/payout-details', { body: { method: 'upi', upiId, holderName } });
+
+    await this.story.actors.pay(this.brand, [this.dealId]);
+    await until('a payout', async () => {
+      const { payout } = await dataOf(api.GET('/deals/{dealId}', { params: this.params }));
+      return payout?.status === 'sent' || payout?.waitingFor === 'details';
+    });
+  }
+
+  private say(kind: keyof typeof lines): string {
+    return this.dice.pick(lines[kind][this.profile.language]);
+  }
+
+  private get creator(): Person {
+    return this.story.creators.of(this.profile.phone);
+  }
+
+  private get brand(): BrandPerson {
+    return this.story.brands.of(this.campaign.brand);
+  }
+
+  private get params(): { path: { dealId: string } } {
+    return { path: { dealId: this.dealId } };
+  }
+}

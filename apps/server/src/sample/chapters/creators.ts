@@ -1,0 +1,25 @@
+import { crowd, kavita, meera } from '../cast/creators';
+import { dataOf } from '../person';
+import { until, type Chapter } from '../story';
+
+/** After those with expiring logins have joined, and before anyone else's weekly refresh is due. */
+const FIRST_SWEEP_DAYS_AGO = 61.2;
+
+export const creatorsJoin: Chapter = ({ actors, timeline, creators, sweep }) => {
+  const everyone = [meera, kavita, ...crowd()];
+  for (const { joinedDaysAgo, upiId, ...profile } of everyone) {
+    timeline.at(joinedDaysAgo, async () => {
+      creators.set(profile.phone, await actors.creator(profile));
+    });
+  }
+
+  timeline.at(FIRST_SWEEP_DAYS_AGO, async () => {
+    await sweep('instagram.sweep');
+    for (const { phone } of everyone.filter(({ instagram }) => instagram?.kind === 'expiring')) {
+      await until('a login to lapse', async () => {
+        const { creator } = await dataOf(creators.of(phone).api.GET('/me'));
+        return creator?.verification === 'stale';
+      });
+    }
+  });
+};
