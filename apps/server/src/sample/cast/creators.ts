@@ -17,8 +17,8 @@ export interface SampleCreator {
   categories: Category[];
   bio: string;
   instagram: MadeUpAccount | null;
-  /** Without one, payouts wait. */
-  upiId: string | null;
+  /** Without it, payouts wait. */
+  upi: { upiId: string; holderName: string } | null;
   joinedDaysAgo: number;
 }
 
@@ -41,7 +41,7 @@ export const meera: SampleCreator = {
   categories: ['food', 'travel', 'lifestyle'],
   bio: 'Home cook with a train ticket. Small-kitchen recipes and weekends away from Mumbai.',
   instagram: { username: usernameFor('meera.ki.mez', 'woman'), followers: 84_300, kind: 'creator' },
-  upiId: 'meera@sample',
+  upi: { upiId: 'meera@sample', holderName: offered.meera.name },
   joinedDaysAgo: 61,
 };
 
@@ -58,7 +58,7 @@ export const kavita: SampleCreator = {
     followers: 18_650,
     kind: 'creator',
   },
-  upiId: null,
+  upi: null,
   joinedDaysAgo: 60,
 };
 
@@ -82,7 +82,7 @@ function makeUpCreator(index: number, usernames: Set<string>): SampleCreator {
   const stem = `${given.en}${family.en.charAt(0)}.${beats[beat].word}`.toLowerCase();
   // Most have a few thousand followers, and a handful have lakhs.
   const followers = Math.round(2500 * 600 ** (dice.between(0, 1) ** 1.9));
-  const kind = kindOf(index);
+  const [kind, upiId] = [kindOf(index), upiIdOf(index)];
 
   return {
     phone: `+9190000${10_000 + index}`,
@@ -93,7 +93,7 @@ function makeUpCreator(index: number, usernames: Set<string>): SampleCreator {
     categories: [...new Set([beat, dice.pick(categories, 1.4)])],
     bio: beats[beat][language],
     instagram: kind && { username: usernameFor(stem, portrait, usernames), followers, kind },
-    upiId: upiIdOf(index),
+    upi: upiId ? { upiId, holderName: `${given.en} ${family.en}` } : null,
     joinedDaysAgo: 62 - 60 * (index / CROWD) ** 2.2,
   };
 }

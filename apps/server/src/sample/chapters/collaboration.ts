@@ -88,10 +88,10 @@ export class Collaboration {
   }
 
   async pay(): Promise<void> {
-    const { upiId, name: holderName } = this.profile;
+    const { upi } = this.profile;
     const { api } = this.creator;
-    if (upiId && !(await dataOf(api.GET('/me/earnings'))).payoutDetails)
-      await api.PUT('/me/payout-details', { body: { method: 'upi', upiId, holderName } });
+    if (upi && !(await dataOf(api.GET('/me/earnings'))).payoutDetails)
+      await api.PUT('/me/payout-details', { body: { method: 'upi', ...upi } });
 
     await this.story.actors.pay(this.brand, [this.dealId]);
     await until('a payout', async () => {

@@ -7,7 +7,7 @@ const FIRST_SWEEP_DAYS_AGO = 61.2;
 
 export const creatorsJoin: Chapter = ({ actors, timeline, creators, sweep }) => {
   const everyone = [meera, kavita, ...crowd()];
-  for (const { joinedDaysAgo, upiId, ...profile } of everyone) {
+  for (const { joinedDaysAgo, upi, ...profile } of everyone) {
     timeline.at(joinedDaysAgo, async () => {
       creators.set(profile.phone, await actors.creator(profile));
     });

@@ -1,0 +1,140 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { applicationStatuses, DAY_MS, dealStatuses, isGstin } from '@seedha/domain';
+import { afterAll, beforeAll, expect, test, vi } from 'vitest';
+import { bundledAccounts } from '../src/local/instagram/accounts';
+import { LocalModule } from '../src/local/local.module';
+import { createLog, localPlatform } from '../src/platform/open-platform';
+import { readSettings } from '../src/platform/settings';
+import { offered } from '../src/sample/accounts';
+import { Actors } from '../src/sample/actors';
+import { dataOf, signIn } from '../src/sample/person';
+import { settleSampleData } from '../src/sample/settle';
+import { startServer } from '../src/server';
+import { checkedFetch } from './support/checked-fetch';
+import { freshDatabase } from './support/database';
+
+const LOAD_LIMIT_MS = 600_000;
+
+let platform, server, site, db, leftByFirstLoad;
+
+const settle = (announce = () => undefined) =>
+  settleSampleData(platform, { wanted: true, announce });
+const rows = (table) => db.selectFrom(table).selectAll().execute();
+const tally = async (table, column) =>
+  (await rows(table)).reduce((counts, row) => ({ ...counts, [row[column]]: (counts[row[column]] ?? 0) + 1 }), {});
+
+// Every test looks at a sample whose first load broke off after money had moved.
+beforeAll(async () => {
+  const DATA_DIR = await mkdtemp(join(tmpdir(), 'seedha-test-'));
+  const settings = readSettings({ DATA_DIR, PORT: '0', LOG_LEVEL: 'error' });
+  const log = createLog(settings);
+  platform = await localPlatform(settings, await freshDatabase(log), log);
+  db = platform.connection.db;
+
+  const pay = vi.spyOn(Actors.prototype, 'pay').mockImplementation(async function (...args) {
+    pay.mockRestore();
+    await this.pay(...args);
+    throw new Error('Power cut');
+  });
+  await expect(settle()).rejects.toThrow('Power cut');
+  leftByFirstLoad = await rows('ledger');
+  await settle();
+
+  server = await startServer({ platform, providers: LocalModule.of() });
+  site = { origin: server.url, fetch: checkedFetch };
+}, LOAD_LIMIT_MS);
+
+afterAll(async () => {
+  await server?.close();
+  await platform.connection.close();
+  await rm(platform.settings.DATA_DIR, { recursive: true });
+});
+
+test('a load that was cut short leaves nothing behind', async () => {
+  const sources = new Set((await rows('ledger')).map((entry) => entry.sourceId));
+  expect(leftByFirstLoad).not.toEqual([]);
+  expect(leftByFirstLoad.filter((entry) => sources.has(entry.sourceId))).toEqual([]);
+  expect((await rows('invoices')).filter(({ number }) => /\D0*1$/.test(number))).toHaveLength(1);
+});
+
+test('the marketplace has creators, brands and campaigns of every kind', async () => {
+  expect(await tally('creators', 'verification')).toEqual({ verified: 188, unverified: 7, stale: 5 });
+  expect(await tally('brands', 'reviewStatus')).toEqual({ approved: 9, pending: 2, rejected: 1 });
+  expect(await tally('campaigns', 'status')).toEqual({ live: 21, closed: 7, draft: 2 });
+  expect(await tally('campaigns', 'type')).toEqual({ paid: 19, barter: 6, open: 5 });
+  expect((await rows('brands')).filter(({ gstin }) => gstin && !isGstin(gstin))).toEqual([]);
+});
+
+test.each([
+  ['applications', applicationStatuses],
+  ['deals', dealStatuses],
+  ['payouts', ['queued', 'sent']],
+])('there are %s in every state', async (table, statuses) => {
+  expect(Object.keys(await tally(table, 'status'))).toEqual(expect.arrayContaining([...statuses]));
+});
+
+test('invoices show both kinds of GST', async () => {
+  const kinds = (await rows('invoices')).map(({ igstPaise }) => (igstPaise ? 'igst' : 'cgst'));
+  expect(new Set(kinds)).toEqual(new Set(['igst', 'cgst']));
+});
+
+test('history runs in order over two months, and ends before now', async () => {
+  const applications = await db.selectFrom('applications').selectAll().orderBy('id').execute();
+  const minutes = applications.map(({ createdAt }) => Math.round(createdAt / 60_000));
+  expect(minutes).toEqual(minutes.toSorted((a, b) => a - b));
+  expect(Date.now() - applications[0].createdAt).toBeGreaterThan(50 * DAY_MS);
+  expect((await rows('notifications')).filter(({ createdAt }) => createdAt > new Date())).toEqual([]);
+});
+
+test('the login page’s accounts are free to link', async () => {
+  const linked = await tally('creators', 'username');
+  expect(bundledAccounts.filter(({ username }) => linked[username])).toEqual([]);
+});
+
+test.each([offered.meera, offered.kavita])('$name has work to do and campaigns to apply to', async ({ phone }) => {
+  const { api } = await signIn(site, phone);
+  const home = await dataOf(api.GET('/me/dashboard'));
+  expect(home.waiting.length).toBeGreaterThan(1);
+  expect(home.earnings.paidPaise + home.payoutsNeedingDetailsPaise).toBeGreaterThan(0);
+  expect(home.recommended.filter(({ applyBlock }) => !applyBlock)).not.toEqual([]);
+
+  const { items } = await dataOf(api.GET('/notifications'));
+  expect(new Set(items.map(({ readAt }) => readAt === null))).toEqual(new Set([true, false]));
+  const { creator } = await dataOf(api.GET('/me'));
+  expect((await fetch(site.origin + creator.avatarUrl)).headers.get('content-type')).toBe('image/webp');
+});
+
+test.each([
+  [offered.brand.phone, 1],
+  [offered.agency.phone, 3],
+])('each brand of %s has drafts to look at, bills and applicants', async (phone, brands) => {
+  const { api } = await signIn(site, phone);
+  const { workspaces } = await dataOf(api.GET('/me'));
+  expect(workspaces).toHaveLength(brands);
+  for (const { id: brandId } of workspaces) {
+    const home = await dataOf(api.GET('/brands/{brandId}/dashboard', { params: { path: { brandId } } }));
+    expect(home.unpaidCount).toBeGreaterThan(0);
+    expect(home.applicantsWaiting).toBeGreaterThan(0);
+    const params = { path: { dealId: home.draftsToReview[0].id } };
+    const { drafts } = await dataOf(api.GET('/deals/{dealId}', { params }));
+    expect((await fetch(site.origin + drafts[0].files[0].url)).status).toBe(200);
+  }
+});
+
+test('the reviewer has a change and two new brands waiting', async () => {
+  const { api } = await new Actors(site).admin();
+  const { items } = await dataOf(api.GET('/admin/brand-submissions'));
+  expect(items.map(({ approved }) => approved?.name)).toEqual([undefined, 'Chhajja Home', undefined]);
+});
+
+test('a restart keeps the sample and what people added to it', async () => {
+  const newcomer = await new Actors(site).creator();
+  const before = await rows('deals');
+  const announce = vi.fn();
+  await settle(announce);
+  expect(announce).not.toHaveBeenCalled();
+  expect(await rows('deals')).toEqual(before);
+  expect((await dataOf(newcomer.api.GET('/me'))).creator.name).toBe('Asha Verma');
+});
