@@ -23,7 +23,10 @@ const settle = (announce = () => undefined) =>
   settleSampleData(platform, { wanted: true, announce });
 const rows = (table) => db.selectFrom(table).selectAll().execute();
 const tally = async (table, column) =>
-  (await rows(table)).reduce((counts, row) => ({ ...counts, [row[column]]: (counts[row[column]] ?? 0) + 1 }), {});
+  (await rows(table)).reduce(
+    (counts, row) => ({ ...counts, [row[column]]: (counts[row[column]] ?? 0) + 1 }),
+    {},
+  );
 
 // Every test looks at a sample whose first load broke off after money had moved.
 beforeAll(async () => {
@@ -60,7 +63,11 @@ test('a load that was cut short leaves nothing behind', async () => {
 });
 
 test('the marketplace has creators, brands and campaigns of every kind', async () => {
-  expect(await tally('creators', 'verification')).toEqual({ verified: 188, unverified: 7, stale: 5 });
+  expect(await tally('creators', 'verification')).toEqual({
+    verified: 188,
+    unverified: 7,
+    stale: 5,
+  });
   expect(await tally('brands', 'reviewStatus')).toEqual({ approved: 9, pending: 2, rejected: 1 });
   expect(await tally('campaigns', 'status')).toEqual({ live: 21, closed: 7, draft: 2 });
   expect(await tally('campaigns', 'type')).toEqual({ paid: 19, barter: 6, open: 5 });
@@ -85,7 +92,9 @@ test('history runs in order over two months, and ends before now', async () => {
   const minutes = applications.map(({ createdAt }) => Math.round(createdAt / 60_000));
   expect(minutes).toEqual(minutes.toSorted((a, b) => a - b));
   expect(Date.now() - applications[0].createdAt).toBeGreaterThan(50 * DAY_MS);
-  expect((await rows('notifications')).filter(({ createdAt }) => createdAt > new Date())).toEqual([]);
+  expect((await rows('notifications')).filter(({ createdAt }) => createdAt > new Date())).toEqual(
+    [],
+  );
 });
 
 test('the login page’s accounts are free to link', async () => {
@@ -93,18 +102,23 @@ test('the login page’s accounts are free to link', async () => {
   expect(bundledAccounts.filter(({ username }) => linked[username])).toEqual([]);
 });
 
-test.each([offered.meera, offered.kavita])('$name has work to do and campaigns to apply to', async ({ phone }) => {
-  const { api } = await signIn(site, phone);
-  const home = await dataOf(api.GET('/me/dashboard'));
-  expect(home.waiting.length).toBeGreaterThan(1);
-  expect(home.earnings.paidPaise + home.payoutsNeedingDetailsPaise).toBeGreaterThan(0);
-  expect(home.recommended.filter(({ applyBlock }) => !applyBlock)).not.toEqual([]);
+test.each([offered.meera, offered.kavita])(
+  '$name has work to do and campaigns to apply to',
+  async ({ phone }) => {
+    const { api } = await signIn(site, phone);
+    const home = await dataOf(api.GET('/me/dashboard'));
+    expect(home.waiting.length).toBeGreaterThan(1);
+    expect(home.earnings.paidPaise + home.payoutsNeedingDetailsPaise).toBeGreaterThan(0);
+    expect(home.recommended.filter(({ applyBlock }) => !applyBlock)).not.toEqual([]);
 
-  const { items } = await dataOf(api.GET('/notifications'));
-  expect(new Set(items.map(({ readAt }) => readAt === null))).toEqual(new Set([true, false]));
-  const { creator } = await dataOf(api.GET('/me'));
-  expect((await fetch(site.origin + creator.avatarUrl)).headers.get('content-type')).toBe('image/webp');
-});
+    const { items } = await dataOf(api.GET('/notifications'));
+    expect(new Set(items.map(({ readAt }) => readAt === null))).toEqual(new Set([true, false]));
+    const { creator } = await dataOf(api.GET('/me'));
+    expect((await fetch(site.origin + creator.avatarUrl)).headers.get('content-type')).toBe(
+      'image/webp',
+    );
+  },
+);
 
 test.each([
   [offered.brand.phone, 1],
@@ -114,7 +128,9 @@ test.each([
   const { workspaces } = await dataOf(api.GET('/me'));
   expect(workspaces).toHaveLength(brands);
   for (const { id: brandId } of workspaces) {
-    const home = await dataOf(api.GET('/brands/{brandId}/dashboard', { params: { path: { brandId } } }));
+    const home = await dataOf(
+      api.GET('/brands/{brandId}/dashboard', { params: { path: { brandId } } }),
+    );
     expect(home.unpaidCount).toBeGreaterThan(0);
     expect(home.applicantsWaiting).toBeGreaterThan(0);
     const params = { path: { dealId: home.draftsToReview[0].id } };
@@ -126,7 +142,11 @@ test.each([
 test('the reviewer has a change and two new brands waiting', async () => {
   const { api } = await new Actors(site).admin();
   const { items } = await dataOf(api.GET('/admin/brand-submissions'));
-  expect(items.map(({ approved }) => approved?.name)).toEqual([undefined, 'Chhajja Home', undefined]);
+  expect(items.map(({ approved }) => approved?.name)).toEqual([
+    undefined,
+    'Chhajja Home',
+    undefined,
+  ]);
 });
 
 test('a restart keeps the sample and what people added to it', async () => {

@@ -29,11 +29,12 @@ export async function loadSampleData(platform: Platform): Promise<void> {
     const story: Story = {
       actors: new Actors({ origin: server.url }, () => clock.today()),
       timeline: new Timeline(clock.now()),
-      sweep: (name) => server.services.get(Jobs).sweepNow(name),
+      jobs: server.services.get(Jobs),
       creators: new Register(),
       brands: new Register(),
       campaigns: new Register(),
     };
+    story.jobs.drop('codes.deliver', 'notifications.push', 'payments.poll');
     for (const plan of chapters) plan(story);
     await story.timeline.play((instant) => {
       clock.moveTo(instant);

@@ -49,12 +49,12 @@ export async function signIn(
   };
 }
 
-/** Sends the whole file in the tus request that creates the upload. */
-export async function upload(
+/** Sends the whole file in the tus request that creates the upload. Gives the upload's id. */
+export async function startUpload(
   person: Person,
   purpose: string,
   content: Uint8Array<ArrayBuffer>,
-): Promise<Schemas['Media']> {
+): Promise<string> {
   const response = await fetch(person.origin + UPLOADS_PATH, {
     method: 'POST',
     headers: {
@@ -68,5 +68,14 @@ export async function upload(
   });
   const uploadId = response.headers.get('location')?.split('/').pop();
   if (!uploadId) throw new Error(`The upload was refused: ${await response.text()}`);
+  return uploadId;
+}
+
+export async function upload(
+  person: Person,
+  purpose: string,
+  content: Uint8Array<ArrayBuffer>,
+): Promise<Schemas['Media']> {
+  const uploadId = await startUpload(person, purpose, content);
   return dataOf(person.api.POST('/files', { body: { uploadId } }));
 }

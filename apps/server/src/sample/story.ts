@@ -1,4 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import type { Jobs } from '../platform';
 import type { Actors, BrandPerson } from './actors';
 import type { Person } from './person';
 import type { Timeline } from './timeline';
@@ -17,8 +18,7 @@ export class Register<T> extends Map<string, T> {
 export interface Story {
   actors: Actors;
   timeline: Timeline;
-  /** Runs one of the server's scheduled sweeps at once. */
-  sweep: (name: string) => Promise<void>;
+  jobs: Pick<Jobs, 'sweepNow' | 'drop'>;
   /** By phone. */
   creators: Register<Person>;
   brands: Register<BrandPerson>;

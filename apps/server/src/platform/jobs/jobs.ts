@@ -38,6 +38,7 @@ interface Worker {
 export class Jobs implements OnModuleInit, OnApplicationBootstrap, BeforeApplicationShutdown {
   private readonly boss: PgBoss;
   private readonly workers = new Map<string, Worker>();
+  private readonly dropped = new Set<string>();
 
   constructor(
     @Inject(CONNECTION) connection: Connection,
@@ -55,6 +56,7 @@ export class Jobs implements OnModuleInit, OnApplicationBootstrap, BeforeApplica
     this.workers.set(name, { name, handle, options: { ...PATIENT, ...options } });
     return {
       enqueue: async (tx, payloads, { afterSeconds } = { afterSeconds: 0 }): Promise<void> => {
+        if (this.dropped.has(name)) return;
         const jobs = (Array.isArray(payloads) ? payloads : [payloads]).map((data) => ({
           data,
           ...(afterSeconds > 0 && { startAfter: afterSeconds }),
@@ -94,6 +96,11 @@ export class Jobs implements OnModuleInit, OnApplicationBootstrap, BeforeApplica
 
   async onModuleInit(): Promise<void> {
     await this.boss.start();
+  }
+
+  /** This server queues no more of these. For playing out a past in which nobody is there to be told. */
+  drop(...names: string[]): void {
+    for (const name of names) this.dropped.add(name);
   }
 
   async onApplicationBootstrap(): Promise<void> {

@@ -5,7 +5,7 @@ import { until, type Chapter } from '../story';
 /** After those with expiring logins have joined, and before anyone else's weekly refresh is due. */
 const FIRST_SWEEP_DAYS_AGO = 61.2;
 
-export const creatorsJoin: Chapter = ({ actors, timeline, creators, sweep }) => {
+export const creatorsJoin: Chapter = ({ actors, timeline, creators, jobs }) => {
   const everyone = [meera, kavita, ...crowd()];
   for (const { joinedDaysAgo, upi, ...profile } of everyone) {
     timeline.at(joinedDaysAgo, async () => {
@@ -14,7 +14,9 @@ export const creatorsJoin: Chapter = ({ actors, timeline, creators, sweep }) => 
   }
 
   timeline.at(FIRST_SWEEP_DAYS_AGO, async () => {
-    await sweep('instagram.sweep');
+    await jobs.sweepNow('instagram.sweep');
+    // Later refreshes would change nothing, so they are left for the running server.
+    jobs.drop('instagram.refresh');
     for (const { phone } of everyone.filter(({ instagram }) => instagram?.kind === 'expiring')) {
       await until('a login to lapse', async () => {
         const { creator } = await dataOf(creators.of(phone).api.GET('/me'));
