@@ -21,7 +21,7 @@ export { RateLimiter, secondsUntil, type Allowance } from './rate-limiter';
 export { isSameSecret, Secrets } from './secrets';
 export { SETTINGS, type Settings } from './settings';
 export { Signal } from './signal';
-export { Storage } from './storage/storage';
+export { Storage, UPLOAD_LIFETIME_MS } from './storage/storage';
 export { Live } from './live';
 export { matchesPrefixes, wordVector, prefixQuery } from './database/words';
 export { readRankedCursor, rankedCursor, rowsToRead } from './database/paging';

@@ -10,6 +10,7 @@ import {
   newId,
   query,
   Storage,
+  UPLOAD_LIFETIME_MS,
   type Db,
   type Row,
   type Tables,
@@ -98,7 +99,7 @@ export class Files {
   }
 
   private async sweep(): Promise<void> {
-    await this.storage.uploads.deleteExpired();
+    await this.storage.removeUploadsBegunBefore(later(this.clock.now(), -UPLOAD_LIFETIME_MS));
     const unused = await this.db
       .deleteFrom('files')
       .where('unusedSince', '<', later(this.clock.now(), -UNUSED_FILE_LIFETIME_MS))

@@ -24,6 +24,9 @@ interface TusRequest {
   runtime?: { node?: { req: object } };
 }
 
+const uploadIdOf = (request: FastifyRequest): string =>
+  parseIds<'uploadId'>(request.params).uploadId;
+
 @Controller()
 export class UploadsController {
   private readonly tus: TusServer;
@@ -42,6 +45,8 @@ export class UploadsController {
       relativeLocation: true,
       allowedOrigins: (): boolean => false,
       namingFunction: newId,
+      // Left to itself, tus takes the end of the address, query and all, and not the id that was checked.
+      getFileIdFromRequest: (request): string => uploadIdOf(ours(request)),
       onUploadCreate: async (request, upload): Promise<{ metadata: Record<string, string> }> => ({
         metadata: await uploads.admit(ours(request).caller.id, upload),
       }),
@@ -62,9 +67,7 @@ export class UploadsController {
   async resume(@Req() request: FastifyRequest, @Res() response: FastifyReply): Promise<void> {
     // A GET would serve bytes that nobody has checked.
     if (!['HEAD', 'PATCH', 'DELETE'].includes(request.method)) throw new AppError('not_found');
-    found(
-      await this.uploads.findOwn(request.caller.id, parseIds<'uploadId'>(request.params).uploadId),
-    );
+    found(await this.uploads.findOwn(request.caller.id, uploadIdOf(request)));
     await this.handOver(request, response);
   }
 

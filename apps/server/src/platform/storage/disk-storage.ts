@@ -2,9 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { mkdir, open, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import type { Readable } from 'node:stream';
-import { DAY_MS } from '@seedha/domain';
 import { FileStore } from '@tus/file-store';
-import { Storage, type ByteRange } from './storage';
+import { Storage, UPLOAD_LIFETIME_MS, type ByteRange } from './storage';
 
 export class DiskStorage extends Storage {
   readonly uploads: FileStore;
@@ -13,12 +12,20 @@ export class DiskStorage extends Storage {
     super();
     this.uploads = new FileStore({
       directory: join(dataDir, 'uploads'),
-      expirationPeriodInMilliseconds: DAY_MS,
+      expirationPeriodInMilliseconds: UPLOAD_LIFETIME_MS,
     });
   }
 
   withUpload<T>(uploadId: string, use: (path: string) => Promise<T>): Promise<T> {
     return use(join(this.uploads.directory, uploadId));
+  }
+
+  async removeUploadsBegunBefore(instant: Date): Promise<void> {
+    const { configstore } = this.uploads;
+    for (const id of (await configstore.list?.()) ?? []) {
+      const begunAt = (await configstore.get(id))?.creation_date;
+      if (begunAt && new Date(begunAt) < instant) await this.uploads.remove(id);
+    }
   }
 
   async write(key: string, content: Buffer | Readable): Promise<void> {

@@ -1,5 +1,8 @@
 import type { Readable } from 'node:stream';
+import { DAY_MS } from '@seedha/domain';
 import type { DataStore } from '@tus/server';
+
+export const UPLOAD_LIFETIME_MS = DAY_MS;
 
 export interface ByteRange {
   start: number;
@@ -14,6 +17,9 @@ export abstract class Storage {
 
   /** Lends a finished upload as a file on this machine. */
   abstract withUpload<T>(uploadId: string, use: (path: string) => Promise<T>): Promise<T>;
+
+  /** Whole or not. tus's own expiry would keep a whole one that was refused or never claimed. */
+  abstract removeUploadsBegunBefore(instant: Date): Promise<void>;
 
   abstract write(key: string, content: Buffer | Readable): Promise<void>;
   abstract read(key: string, range?: ByteRange): Promise<Readable>;
