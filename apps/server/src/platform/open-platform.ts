@@ -2,7 +2,7 @@ import { pino } from 'pino';
 import { Clock } from './clock';
 import type { Connection } from './database/database';
 import { openEmbedded } from './database/embedded';
-import { claimInstallation } from './database/installation';
+import { claimInstallation, refuseOtherMode } from './database/installation';
 import { migrate } from './database/migrate';
 import { connectToPostgres } from './database/postgres';
 import type { Log } from './log';
@@ -27,6 +27,7 @@ export async function localPlatform(
   connection: Connection,
   log: Log,
 ): Promise<Platform> {
+  await refuseOtherMode(connection.db, 'local');
   await migrate(connection.db);
   const { localSecret } = await claimInstallation(connection.db, 'local');
   if (!localSecret) throw new Error('This local database has lost its secret');

@@ -1,8 +1,22 @@
 import { randomBytes } from 'node:crypto';
+import { sql } from 'kysely';
 import { OperatorError } from '../operator-error';
 import type { Db, Row } from './database';
 
 export type Installation = Row<'installation'>;
+
+/** Works on a schema of any age, so that the wrong mode is turned away before it migrates anything. */
+export async function refuseOtherMode(db: Db, mode: Installation['mode']): Promise<void> {
+  const { exists } = await db
+    .selectNoFrom(sql<boolean>`to_regclass('installation') is not null`.as('exists'))
+    .executeTakeFirstOrThrow();
+  const claim = exists && (await db.selectFrom('installation').select('mode').executeTakeFirst());
+  if (claim && claim.mode !== mode) {
+    throw new OperatorError(
+      `This database holds ${claim.mode} data, so ${mode} mode will not open it. Point DATABASE_URL at another.`,
+    );
+  }
+}
 
 /** A database keeps the mode that first opened it, so that play money never meets real money. */
 export async function claimInstallation(db: Db, mode: Installation['mode']): Promise<Installation> {
@@ -12,11 +26,6 @@ export async function claimInstallation(db: Db, mode: Installation['mode']): Pro
     .values({ mode, localSecret })
     .onConflict((row) => row.doNothing())
     .execute();
-  const installation = await db.selectFrom('installation').selectAll().executeTakeFirstOrThrow();
-  if (installation.mode !== mode) {
-    throw new OperatorError(
-      `This database holds ${installation.mode} data, so ${mode} mode will not open it. Point DATABASE_URL at another.`,
-    );
-  }
-  return installation;
+  await refuseOtherMode(db, mode);
+  return db.selectFrom('installation').selectAll().executeTakeFirstOrThrow();
 }
