@@ -80,10 +80,10 @@ export class Invoicing {
 
   /** A row and not a sequence: it stays locked until commit and rolls back, so numbers have no gaps. */
   private async takeNumber(tx: Tx): Promise<{ number: string; issuedAt: Date }> {
-    const issuedAt = this.clock.now();
+    const askedAt = this.clock.now();
     const { lastSerial } = await tx
       .insertInto('invoiceCounters')
-      .values({ financialYear: financialYear(issuedAt), lastSerial: 1 })
+      .values({ financialYear: financialYear(askedAt), lastSerial: 1 })
       .onConflict((row) =>
         row
           .column('financialYear')
@@ -91,6 +91,9 @@ export class Invoicing {
       )
       .returning('lastSerial')
       .executeTakeFirstOrThrow();
+    // Dated after the wait for the counter, so that dates follow numbers, unless the year turned meanwhile.
+    const now = this.clock.now();
+    const issuedAt = financialYear(now) === financialYear(askedAt) ? now : askedAt;
     return { number: invoiceNumber(issuedAt, lastSerial), issuedAt };
   }
 }

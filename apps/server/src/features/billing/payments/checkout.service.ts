@@ -125,9 +125,18 @@ export class Checkout {
   }
 
   private async createOrder({ id, amountPaise, organisationId }: Row<'payments'>): Promise<string> {
-    const order = await this.gateway
-      .createOrder({ paymentId: id, amountPaise, customerId: organisationId })
-      .catch(gatewayUnavailable);
-    return order.orderId;
+    try {
+      const order = { paymentId: id, amountPaise, customerId: organisationId };
+      return (await this.gateway.createOrder(order)).orderId;
+    } catch (error) {
+      // Nothing polls a payment without an order, so it would read as pending for ever.
+      await this.db
+        .updateTable('payments')
+        .set({ status: 'failed' })
+        .where('id', '=', id)
+        .where('orderId', 'is', null)
+        .execute();
+      return gatewayUnavailable(error);
+    }
   }
 }

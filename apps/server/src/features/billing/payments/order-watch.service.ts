@@ -72,7 +72,21 @@ export class OrderWatch {
   }
 
   private async poll({ paymentId, waitedSeconds }: Poll): Promise<void> {
-    if ((await this.check(paymentId)) || waitedSeconds > POLL_FOR_SECONDS) return;
-    await this.db.inTransaction((tx) => this.follow(tx, paymentId, waitedSeconds));
+    const isPaid = await this.check(paymentId);
+    if (waitedSeconds >= POLL_FOR_SECONDS) return;
+    await this.db.inTransaction((tx) =>
+      isPaid
+        ? this.lookLast(tx, paymentId, waitedSeconds)
+        : this.follow(tx, paymentId, waitedSeconds),
+    );
+  }
+
+  /** An earlier try at a paid order can still go through, and that money must go back. */
+  private lookLast(tx: Tx, paymentId: string, waitedSeconds: number): Promise<void> {
+    return this.polling.enqueue(
+      tx,
+      { paymentId, waitedSeconds: POLL_FOR_SECONDS },
+      { afterSeconds: POLL_FOR_SECONDS - waitedSeconds },
+    );
   }
 }

@@ -33,7 +33,11 @@ const latestByDeal = query((db, { dealId }: { dealId: string }) =>
       'in',
       db.selectFrom('allocations').select('paymentId').where('dealId', '=', dealId),
     )
-    .orderBy(sql`status = 'succeeded'`, 'desc')
+    .orderBy(
+      sql`exists (select from settlements join invoices on invoices.id = invoice_id
+        where payment_id = payments.id and deal_id = ${dealId})`,
+      'desc',
+    )
     .orderBy('id', 'desc')
     .limit(1),
 );

@@ -14,7 +14,7 @@ export function unsealDestination(secrets: Secrets, sealed: string): PayoutDesti
 /** Enough for its owner to know it by: `me•••@okhdfcbank`, `HDFC •••• 7890`. */
 export function maskDestination(destination: PayoutDestination): string {
   return destination.method === 'upi'
-    ? destination.upiId.replace(/^(.{0,2})[^@]+/, '$1•••')
+    ? destination.upiId.replace(/^([^@]{0,2})[^@]+/, '$1•••')
     : `${destination.ifsc.slice(0, 4)} •••• ${destination.accountNumber.slice(-4)}`;
 }
 

@@ -47,7 +47,7 @@ export class PayoutDetails {
       .where('payeeId', '=', payeeId)
       .executeTakeFirstOrThrow();
     if (isDeepStrictEqual(unsealDestination(this.secrets, current.sealedDestination), destination))
-      return;
+      return this.db.inTransaction((tx) => this.confirm(tx, payeeId));
     if (!code) throw new AppError('code_required');
     await this.codes.redeem(codeKey, code, (tx) => this.replace(tx, payeeId, stored));
   }
@@ -61,6 +61,25 @@ export class PayoutDetails {
       .executeTakeFirst();
     if (added) await this.payouts.resume(tx, payeeId);
     return added !== undefined;
+  }
+
+  /** The details were right and the bank was at fault. A new version lets refused payouts try again. */
+  private async confirm(tx: Tx, payeeId: string): Promise<void> {
+    await tx
+      .updateTable('payoutDetails')
+      .set((eb) => ({ version: eb('version', '+', 1) }))
+      .where('payeeId', '=', payeeId)
+      .where((eb) =>
+        eb.exists(
+          eb
+            .selectFrom('payouts')
+            .select('id')
+            .where('payouts.payeeId', '=', payeeId)
+            .where('status', '=', 'failed'),
+        ),
+      )
+      .execute();
+    await this.payouts.resume(tx, payeeId);
   }
 
   private async replace(tx: Tx, payeeId: string, stored: Stored): Promise<void> {
