@@ -63,7 +63,11 @@ export class Brands {
         .where('organisationId', '=', organisationId)
         .execute();
       const repeated = siblings.find((brand) => brand.requestKey === requestKey);
-      if (repeated) return repeated;
+      if (repeated) {
+        // After a lost reply, the form may have been corrected.
+        await this.saveProfile(tx, userId, repeated.id, input);
+        return repeated;
+      }
       if (siblings.length >= maxBrands)
         throw new AppError('brand_limit_reached', { limit: maxBrands });
 
@@ -90,14 +94,24 @@ export class Brands {
   }
 
   update(userId: string, brandId: string, input: BrandInput): Promise<void> {
-    const { name, gstin, website, category, billing, logoId = null } = input;
+    const { billing } = input;
     return this.db.inTransaction(async (tx) => {
       await requireBrandAccess(tx, userId, brandId, 'editBrand');
       const isDirect = (await this.users.get(tx, userId)).role === 'brand';
       if (isDirect && billing) await this.organisations.save(tx, userId, 'brand', billing);
-      await tx.updateTable('brands').set({ website, category }).where('id', '=', brandId).execute();
-      await this.submissions.submit(tx, userId, brandId, { name, logoId, gstin });
+      await this.saveProfile(tx, userId, brandId, input);
     });
+  }
+
+  private async saveProfile(
+    tx: Tx,
+    userId: string,
+    brandId: string,
+    input: BrandInput,
+  ): Promise<void> {
+    const { name, gstin, website, category, logoId = null } = input;
+    await tx.updateTable('brands').set({ website, category }).where('id', '=', brandId).execute();
+    await this.submissions.submit(tx, userId, brandId, { name, logoId, gstin });
   }
 
   /** A direct brand's organisation is made along with it. An agency's must exist already. */

@@ -37,18 +37,22 @@ export class Campaigns {
   async create(userId: string, brandId: string, input: CampaignInput): Promise<{ id: string }> {
     await requireBrandAccess(this.db, userId, brandId, 'manageCampaigns');
     const { requestKey } = input;
-    return this.db
+    const newCampaignId = newId();
+    const { id, status } = await this.db
       .insertInto('campaigns')
       .values({
-        id: newId(),
+        id: newCampaignId,
         brandId,
         requestKey,
         ...columnsOf(input),
         createdAt: this.clock.now(),
       })
       .onConflict((row) => row.columns(['brandId', 'requestKey']).doUpdateSet({ brandId }))
-      .returning('id')
+      .returning(['id', 'status'])
       .executeTakeFirstOrThrow();
+    // After a lost reply the form may have been corrected, and what is published must be what it now says.
+    if (id !== newCampaignId && status === 'draft') await this.update(userId, id, input);
+    return { id };
   }
 
   update(userId: string, campaignId: string, input: CampaignInput): Promise<void> {

@@ -168,7 +168,14 @@ export class InstagramLinks {
     ownerId: string,
     { picture }: InstagramAccount,
   ): Promise<string | null> {
-    return picture && (await this.files.addImage(picture, { ownerId, purpose: 'avatar' })).id;
+    if (!picture) return null;
+    try {
+      return (await this.files.addImage(picture, { ownerId, purpose: 'avatar' })).id;
+    } catch (error) {
+      // A picture that we cannot read is no reason to withhold verification.
+      if (error instanceof AppError) return null;
+      throw error;
+    }
   }
 
   private async recordFigures(
