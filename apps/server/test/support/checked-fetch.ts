@@ -1,9 +1,9 @@
 import { API_PREFIX } from '@seedha/api';
-import { api } from '@seedha/api/contract';
 import { expect } from 'vitest';
 import { z } from 'zod';
+import { operations } from './calls';
 
-export const endpoints = Object.values(api).flatMap((feature) => Object.values(feature));
+const endpoints = operations.map(([, endpoint]) => endpoint);
 
 /** Holds every reply against the contract: nothing missing, nothing mistyped and nothing extra. */
 export async function checkedFetch(request) {

@@ -2,7 +2,8 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createApiClient } from '@seedha/api';
-import { afterAll, afterEach, beforeAll, vi } from 'vitest';
+import { sql } from 'kysely';
+import { afterAll, afterEach, beforeAll, expect, vi } from 'vitest';
 import { addAdmin } from '../../src/features/identity';
 import { LocalModule } from '../../src/local/local.module';
 import { Jobs } from '../../src/platform';
@@ -38,9 +39,21 @@ export function useServer(env = {}) {
       clock.moveBy(ms);
       world.actors.signAdminOut();
     },
+    /** Waits for the jobs that are due, and for those that they start. */
+    async jobsDone() {
+      const due = sql`select name from pgboss.job where state <= 'active' and start_after <= now()
+        and name not like '%.sweep' and name not like '%pgboss%'`;
+      await expect.poll(async () => (await due.execute(world.db)).rows).toEqual([]);
+    },
+    /** The queue keeps the database's time, not the clock's, so its waits are cut short here. */
+    async skipJobDelays() {
+      await sql`update pgboss.job set start_after = now() where state < 'active'`.execute(world.db);
+      await world.jobsDone();
+    },
     /** The same address and data, and nothing from the old server's memory. */
-    async restart() {
+    async restart(whileDown) {
       await server.close();
+      await whileDown?.();
       await start(Number(new URL(world.url).port));
     },
   };

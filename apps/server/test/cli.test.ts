@@ -1,0 +1,99 @@
+import { execFile } from 'node:child_process';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { sql } from 'kysely';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { openEmbedded } from '../src/platform/database/embedded';
+import { claimInstallation } from '../src/platform/database/installation';
+
+let dataDir, firstMigration;
+
+function seedha(args, env = {}) {
+  const options = {
+    cwd: join(import.meta.dirname, '..'),
+    env: {
+      ...process.env,
+      DATA_DIR: dataDir,
+      DATABASE_URL: '',
+      PORT: '0',
+      HOST: '127.0.0.1',
+      ...env,
+    },
+  };
+  return new Promise((resolve) => {
+    execFile(
+      process.execPath,
+      ['--import', 'tsx', 'src/cli/main.ts', ...args],
+      options,
+      (error, out, err) => resolve({ exitCode: error?.code ?? 0, printed: (out + err).trim() }),
+    );
+  });
+}
+
+async function inDatabase(work) {
+  const connection = await openEmbedded(dataDir);
+  try {
+    return await work(connection.db);
+  } finally {
+    await connection.close();
+  }
+}
+
+beforeAll(async () => {
+  dataDir = await mkdtemp(join(tmpdir(), 'seedha-cli-'));
+  firstMigration = await seedha(['migrate']);
+});
+afterAll(() => rm(dataDir, { recursive: true }));
+
+test('`migrate` builds the schema, and then finds nothing to do', async () => {
+  expect(firstMigration).toEqual({
+    exitCode: 0,
+    printed: expect.stringMatching(/^Ran 001-platform, /),
+  });
+  expect(await seedha(['migrate'])).toEqual({
+    exitCode: 0,
+    printed: 'The database is up to date.',
+  });
+});
+
+test('`admin add` makes a number an admin once, however it is typed', async () => {
+  expect((await seedha(['admin', 'add', '098765 43210'])).printed).toContain('is now an admin');
+  expect((await seedha(['admin', 'add', '+919876543210'])).printed).toContain('was already');
+  expect(await seedha(['admin', 'add', '12345'])).toEqual({
+    exitCode: 1,
+    printed: expect.stringMatching(/^"12345" is not an Indian mobile number/),
+  });
+  const admins = await inDatabase((db) => db.selectFrom('admins').select('phone').execute());
+  expect(admins).toEqual([{ phone: '+919876543210' }]);
+});
+
+test('every faulty setting is named at once', async () => {
+  expect(await seedha(['migrate'], { PORT: 'many', SUPPLIER_GSTIN: '123' })).toEqual({
+    exitCode: 1,
+    printed: expect.stringMatching(/PORT.*\n.*SUPPLIER_GSTIN/),
+  });
+});
+
+test('a second start on one folder is refused', async () => {
+  expect(await inDatabase(() => seedha(['local']))).toEqual({
+    exitCode: 1,
+    printed: expect.stringMatching(/^.* is already in use by another running copy.*$/),
+  });
+});
+
+test('local mode refuses a live database, without migrating it first', async () => {
+  await inDatabase(async (db) => {
+    await claimInstallation(db, 'live');
+    // As if it belonged to an older release.
+    await sql`delete from kysely_migration where name = (select max(name) from kysely_migration)`.execute(
+      db,
+    );
+  });
+  expect(await seedha(['local'])).toEqual({
+    exitCode: 1,
+    printed: expect.stringMatching(
+      /^This database holds live data, so local mode will not open it/,
+    ),
+  });
+});

@@ -1,0 +1,59 @@
+import { sql } from 'kysely';
+import { expect } from 'vitest';
+import { PaymentGateway } from '../../src/features/billing';
+import { as } from './calls';
+
+export const orderOf = ({ checkoutUrl }) => new URL(checkoutUrl).pathname.split('/').pop();
+
+/** The bank takes the money, and nobody tells our server. */
+export const payAtGateway = (world, payment) =>
+  world.get(PaymentGateway).markPaid(orderOf(payment));
+
+export const callBack = (world, { id }) =>
+  fetch(`${world.url}/api/v1/payments/${id}/callback`, { redirect: 'manual' });
+
+export const payoutOf = async ({ id, creator }) =>
+  (await as(creator).getDeal({ dealId: id })).payout;
+
+/** What the gateway's own books say that it sent for a deal. */
+export async function sentByGateway(world, dealId) {
+  const { rows } = await sql`
+    select transfers.amount_paise from local_gateway.transfers
+    join payout_attempts on payout_attempts.id::text = key
+    join payouts on payouts.id = payout_id
+    where deal_id = ${dealId} and not is_refused`.execute(world.db);
+  return rows.map((row) => row.amountPaise);
+}
+
+/** Works each account's balance out from the records, without the ledger, and compares the two. */
+export async function expectBooksToAgree(world) {
+  const sum = (column, rows) =>
+    sql.raw(`(select coalesce(sum(${column}), 0)::bigint from ${rows})`);
+  const balance = (account) =>
+    sum(
+      `case '${account}' when debit::text then amount_paise when credit::text then -amount_paise end`,
+      'ledger',
+    );
+  const received = sum('amount_paise', 'receipts');
+  const settled = sum('total_paise', 'invoices join settlements on invoice_id = id');
+  const paidOut = sum('amount_paise', `payouts where status = 'sent'`);
+  const refunded = sum('amount_paise', 'refunds where sent_at is not null');
+  const refundable = sum('amount_paise', 'refunds');
+  const expected = {
+    cash: sql`${received} - ${paidOut} - ${refunded}`,
+    receivable: sum(
+      'total_paise',
+      `invoices join deals on deals.id = deal_id where status <> 'paid'`,
+    ),
+    unallocated: sql`${settled} + ${refundable} - ${received}`,
+    refunds_due: sql`${refunded} - ${refundable}`,
+    payouts_due: sql`${paidOut} - ${sum('amount_paise', `deals where status in ('approved', 'paid')`)}`,
+    gst_payable: sql`-${sum('cgst_paise + sgst_paise + igst_paise', 'invoices')}`,
+  };
+  const comparisons = Object.entries(expected).map(
+    ([account, records]) =>
+      sql`select ${sql.lit(account)} as account, ${balance(account)} as ledger, ${records} as records`,
+  );
+  const { rows } = await sql.join(comparisons, sql` union all `).execute(world.db);
+  expect(rows.filter((row) => row.ledger !== row.records)).toEqual([]);
+}
