@@ -2,10 +2,13 @@ import type { Schemas } from '@seedha/api';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CampaignBrief, Reward } from '@/features/campaigns';
-import { Button, Card, CategoryBadge, Column, Row, Sheet, useIsWide } from '@/ui';
+import { Button, Card, CategoryBadge, Column, Row, Sheet, space, useIsWide } from '@/ui';
 import { CampaignMoves } from './CampaignMoves';
 import { DeadlineAndSlots } from './CampaignRows';
 import { StatusBadge } from './StatusBadge';
+
+// The button keeps its full touch target without making its row taller.
+const inCorner = { marginLeft: 'auto', marginRight: -space.md, marginVertical: -space.md } as const;
 
 function ViewBrief({ campaign }: { campaign: Schemas['BrandCampaign'] }): ReactNode {
   const { t } = useTranslation('brandCampaigns');
@@ -33,7 +36,7 @@ export function CampaignSummary({ campaign }: { campaign: Schemas['BrandCampaign
           <Row gap="sm" wrap>
             <StatusBadge campaign={campaign} />
             <CategoryBadge category={campaign.category} />
-            {!isWide && <Column style={{ marginLeft: 'auto', margin: -12 }}>{viewBrief}</Column>}
+            {!isWide && <Column style={inCorner}>{viewBrief}</Column>}
           </Row>
           <Column gap="none">
             <Reward campaign={campaign} />

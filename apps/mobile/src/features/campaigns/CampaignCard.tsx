@@ -4,7 +4,18 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { daysUntil } from '@/i18n';
-import { Avatar, Button, Card, CategoryBadge, Column, Row, space, Text, Touchable } from '@/ui';
+import {
+  Avatar,
+  Button,
+  Card,
+  CategoryBadge,
+  Column,
+  Row,
+  space,
+  Text,
+  Touchable,
+  touchTarget,
+} from '@/ui';
 import { ApplicationBadge } from './ApplicationBadge';
 import { useApplyBlockReason } from './applyBlock';
 import { ApplySheet } from './ApplySheet';
@@ -17,12 +28,14 @@ function TimeAndSlots({ campaign }: { campaign: Schemas['CampaignCard'] }): Reac
   const days = daysUntil(campaign.deadline);
   const slots = campaign.slots - campaign.slotsTaken;
   return (
-    <Text variant="small" tone="muted">
+    <Column gap="none" grow>
       <Text variant="label" tone={days <= soonDays ? 'attention' : 'ink'}>
         {days > 0 ? t('daysLeft', { count: days }) : t('lastDay')}
       </Text>
-      {` · ${slots > 0 ? t('slotsLeft', { count: slots }) : t('noSlots')}`}
-    </Text>
+      <Text variant="small" tone="muted">
+        {slots > 0 ? t('slotsLeft', { count: slots }) : t('noSlots')}
+      </Text>
+    </Column>
   );
 }
 
@@ -63,26 +76,26 @@ export function CampaignCard({ campaign, onSelect, selected }: CampaignCardProps
         </Column>
       </Touchable>
       <Divider />
-      <Row style={styles.footer}>
-        <Column gap="none" grow>
+      <Column gap="xs" style={styles.footer}>
+        <Row style={{ minHeight: touchTarget }}>
           <TimeAndSlots campaign={campaign} />
-          {blockReason && !applicationStatus ? (
-            <Text variant="small" tone="muted">
-              {blockReason}
-            </Text>
-          ) : null}
-        </Column>
-        {applicationStatus ? (
-          <ApplicationBadge status={applicationStatus} />
-        ) : (
-          <Button
-            variant="secondary"
-            label={t('apply.action')}
-            disabled={blockReason !== null}
-            onPress={() => setApplyingTo(id)}
-          />
-        )}
-      </Row>
+          {applicationStatus ? (
+            <ApplicationBadge status={applicationStatus} />
+          ) : (
+            <Button
+              variant="secondary"
+              label={t('apply.action')}
+              disabled={blockReason !== null}
+              onPress={() => setApplyingTo(id)}
+            />
+          )}
+        </Row>
+        {blockReason && !applicationStatus ? (
+          <Text variant="small" tone="muted">
+            {blockReason}
+          </Text>
+        ) : null}
+      </Column>
       {applyingTo === id && (
         <ApplySheet campaign={campaign} onClose={() => setApplyingTo(undefined)} />
       )}
@@ -93,5 +106,5 @@ export function CampaignCard({ campaign, onSelect, selected }: CampaignCardProps
 const styles = StyleSheet.create({
   fill: { flexGrow: 1 },
   summary: { gap: space.sm, padding: space.lg, paddingBottom: space.md },
-  footer: { minHeight: 64, paddingHorizontal: space.lg, paddingVertical: space.sm },
+  footer: { paddingHorizontal: space.lg, paddingVertical: space.sm },
 });

@@ -68,8 +68,8 @@ export function CampaignDetail({ campaign, action }: CampaignDetailProps): React
           <CategoryBadge category={campaign.category} />
         </Row>
         <Heading variant="title">{campaign.title}</Heading>
-        <Row>
-          <Column gap="none" grow>
+        <Row wrap justify="space-between">
+          <Column gap="none" style={{ maxWidth: '100%' }}>
             <Reward campaign={campaign} variant="display" />
             {campaign.type !== 'barter' && (
               <Text variant="small" tone="money">
@@ -102,7 +102,7 @@ export function CampaignPane({ campaignId }: { campaignId: string }): ReactNode 
             campaign={campaign}
             action={
               hasNextStep(campaign) && (
-                <Column style={{ minWidth: 160, maxWidth: '45%' }}>
+                <Column style={{ minWidth: 160, maxWidth: '100%' }}>
                   <NextStep campaign={campaign} />
                 </Column>
               )

@@ -4,9 +4,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { api } from '@/api';
 import { QueryState, Screen, useIsWide } from '@/ui';
-import { hasNextStep, NextStep } from './NextStep';
 import { CampaignDetail } from './CampaignDetail';
 import { FeedScreen } from './FeedScreen';
+import { hasNextStep, NextStep } from './NextStep';
 
 function CampaignAlone(): ReactNode {
   const { t } = useTranslation('campaigns');

@@ -46,7 +46,8 @@ const button = (name) => screen.findByRole('button', { name });
 
 test('a creator applies from the card, to the terms that it shows', async () => {
   const { user, calls } = await openFeed();
-  expect(await screen.findByText('5 days left · 2 slots left')).toBeOnTheScreen();
+  expect(await screen.findByText('5 days left')).toBeOnTheScreen();
+  expect(screen.getByText('2 slots left')).toBeOnTheScreen();
 
   await user.press(await button('Apply'));
   await user.type(screen.getByLabelText('Note to the brand'), 'I film in Pune');

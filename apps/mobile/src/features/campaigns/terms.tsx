@@ -18,7 +18,8 @@ interface RewardProps {
 export function Reward({ campaign, variant = 'title' }: RewardProps): ReactNode {
   const { t } = useTranslation('campaigns');
   const { type, budgetPaise, barterItem } = campaign;
-  const detail = type === 'barter' ? barterItem : t(`reward.${type}`);
+  const reader = 'applyBlock' in campaign ? 'creator' : 'brand';
+  const detail = type === 'barter' ? barterItem : t(`reward.${reader}.${type}`);
   return (
     <Row wrap align="baseline" style={{ rowGap: 0 }} gap="sm">
       <Text variant={variant} style={{ fontVariant: ['tabular-nums'] }}>

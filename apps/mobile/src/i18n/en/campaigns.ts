@@ -2,7 +2,10 @@ export const campaigns = {
   title: 'Campaigns',
   detailTitle: 'Campaign',
   types: { paid: 'Paid', barter: 'Barter', open: 'Open budget' },
-  reward: { paid: 'Paid collaboration', open: 'The creator names the price' },
+  reward: {
+    creator: { paid: 'Paid collaboration', open: 'Name your price' },
+    brand: { paid: 'per creator', open: 'Creators send quotes' },
+  },
   languages: { any: 'Hindi or English', hi: 'Hindi', en: 'English' },
   daysLeft_one: '{{count}} day left',
   daysLeft_other: '{{count}} days left',

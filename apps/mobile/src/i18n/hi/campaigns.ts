@@ -5,7 +5,10 @@ export const campaigns: Translation<typeof english> = {
   title: 'कैंपेन',
   detailTitle: 'कैंपेन',
   types: { paid: 'पेड', barter: 'बार्टर', open: 'ओपन बजट' },
-  reward: { paid: 'पेड कोलैब', open: 'दाम क्रिएटर बताए' },
+  reward: {
+    creator: { paid: 'पेड कोलैब', open: 'अपना दाम बताएँ' },
+    brand: { paid: 'हर क्रिएटर को', open: 'दाम क्रिएटर बताएँगे' },
+  },
   languages: { any: 'हिंदी या अंग्रेज़ी', hi: 'हिंदी', en: 'अंग्रेज़ी' },
   daysLeft_one: '{{count}} दिन बाकी',
   daysLeft_other: '{{count}} दिन बाकी',

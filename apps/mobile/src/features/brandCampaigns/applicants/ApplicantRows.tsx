@@ -69,12 +69,7 @@ export function ApplicantTable({ type, onDecide, ...table }: ApplicantTableProps
         {
           title: t('inbox.creator'),
           flex: 3,
-          render: ({ creator, note }) => (
-            <Column gap="xs" style={{ alignSelf: 'stretch' }}>
-              <CreatorLine creator={creator} />
-              {note ? <Text variant="small">{note}</Text> : null}
-            </Column>
-          ),
+          render: ({ creator, note }) => <CreatorLine creator={creator} note={note} />,
         },
         ...useFigures(type).map(({ title, of }) => ({
           title,
@@ -87,7 +82,7 @@ export function ApplicantTable({ type, onDecide, ...table }: ApplicantTableProps
         })),
         {
           title: t('inbox.decision'),
-          width: 220,
+          width: 240,
           align: 'right',
           render: (applicant) => <ApplicantMoves applicant={applicant} onDecide={onDecide} />,
         },

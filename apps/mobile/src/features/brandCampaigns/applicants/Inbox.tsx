@@ -3,10 +3,14 @@ import { applicationStatuses } from '@seedha/domain';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, PagedList, Screen, Tabs, useIsWide, type PagedQuery } from '@/ui';
+import { useWindowDimensions } from 'react-native';
+import { EmptyState, PagedList, Screen, Tabs, type PagedQuery } from '@/ui';
 import { CampaignSummary } from '../CampaignSummary';
 import { ApplicantCard, ApplicantTable } from './ApplicantRows';
 import { DecisionDialog, type Decision } from './DecisionDialog';
+
+// Beside the rail, a narrower window leaves the notes no room.
+const tableFrom = 1200;
 
 export const inboxTabs = ['all', ...applicationStatuses] as const;
 type InboxTab = (typeof inboxTabs)[number];
@@ -20,7 +24,7 @@ interface InboxProps {
 
 export function Inbox({ campaign, applicants, tab, onTabChange }: InboxProps): ReactNode {
   const { t } = useTranslation('brandCampaigns');
-  const isWide = useIsWide();
+  const hasTable = useWindowDimensions().width >= tableFrom;
   const [decision, setDecision] = useState<Decision>();
 
   const header = (
@@ -54,8 +58,8 @@ export function Inbox({ campaign, applicants, tab, onTabChange }: InboxProps): R
     );
 
   return (
-    <Screen title={campaign.title} back={appPaths.brandCampaigns} width="full" scroll={isWide}>
-      {isWide ? (
+    <Screen title={campaign.title} back={appPaths.brandCampaigns} width="full" scroll={hasTable}>
+      {hasTable ? (
         <>
           {header}
           <ApplicantTable

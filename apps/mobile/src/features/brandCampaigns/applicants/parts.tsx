@@ -7,14 +7,19 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { applicationTones } from '@/features/campaigns';
 import { useLanguage } from '@/i18n';
-import { Avatar, Badge, Button, Column, Icon, Row, Text, useIsWide } from '@/ui';
+import { Avatar, Badge, Button, Column, Icon, Row, space, Text, useIsWide } from '@/ui';
 import type { Decision } from './DecisionDialog';
 
-export function CreatorLine({ creator }: { creator: Schemas['CreatorCard'] }): ReactNode {
+interface CreatorLineProps {
+  creator: Schemas['CreatorCard'];
+  note?: string | null;
+}
+
+export function CreatorLine({ creator, note }: CreatorLineProps): ReactNode {
   const { t } = useTranslation();
   const city = cityName(creator.city, useLanguage());
   return (
-    <Row style={{ alignSelf: 'stretch' }}>
+    <Row align="flex-start" style={{ alignSelf: 'stretch' }}>
       <Avatar name={creator.name} url={creator.avatarUrl} size={44} />
       <Column gap="none" grow>
         <Row gap="xs">
@@ -28,6 +33,7 @@ export function CreatorLine({ creator }: { creator: Schemas['CreatorCard'] }): R
         <Text variant="small" tone="muted" numberOfLines={2}>
           {creator.username ? `@${creator.username} · ${city}` : city}
         </Text>
+        {note ? <Text variant="small">{note}</Text> : null}
       </Column>
     </Row>
   );
@@ -58,7 +64,7 @@ export function ApplicantMoves({ applicant, onDecide }: ApplicantMovesProps): Re
     );
   }
   return (
-    <Column gap="xs" style={{ alignSelf: 'stretch' }}>
+    <Column gap="xs" style={{ alignSelf: 'stretch', paddingLeft: isWide ? space.lg : 0 }}>
       <Row gap="sm" wrap>
         {[...moves].reverse().map((move) => (
           <Button
