@@ -20,6 +20,9 @@ async function scene() {
     applicationId: (await as(creator).getCampaign({ campaignId })).application.id,
     invoiceId: (await as(brand).getDeal({ dealId })).invoice.id,
     paymentId: (await as(brand).startPayment({ dealIds: [dealId] })).id,
+    shortlistId: (await as(brand).createShortlist({ brandId: brand.brandId, name: 'Diwali' })).id,
+    threadId: (await as(brand).openThread({ brandId: brand.brandId, creatorId: creator.id })).id,
+    creatorId: creator.id,
   };
   return { ...deal, ids };
 }
@@ -30,7 +33,10 @@ const wellFormed = () => ({
   ...brandFields({ billing: billingIn('27') }),
   ...billingIn('27'),
   ...UPI,
+  id: randomUUID(),
   version: 1,
+  seq: 0,
+  text: 'Hello',
   comment: 'Brighter, please',
   reason: 'Plans changed',
   links: ['drive.example/reel'],
@@ -199,7 +205,14 @@ describe('bad input', () => {
 
   test('malformed ids and queries are never the server’s fault', async () => {
     const ids = ['1', '%00', '%ED%A0%80', "'--", 'a'.repeat(300)].map((id) => ({ ids: {}, id }));
-    const queries = ['cursor=%00', 'limit=1e9', 'limit=-1', 'limit=1&limit=2', 'status=%00&tab[]='];
+    const queries = [
+      'cursor=%00',
+      'limit=1e9',
+      'limit=-1',
+      'limit=1&limit=2',
+      'status=%00&tab[]=',
+      'q=%00%27%26!:*&city=%00',
+    ];
     const attempts = (endpoint) => [
       ...(pathParameters(endpoint).length > 0 ? ids : []),
       ...(endpoint.query ? queries.map((query) => ({ query: `?${query}` })) : []),
@@ -211,7 +224,7 @@ describe('bad input', () => {
   test('broken bodies, NULs and lone surrogates are never the server’s fault', async () => {
     const spoilt = (tail) =>
       JSON.stringify(wellFormed(), (key, value) =>
-        typeof value === 'string' && !/^(category|type|deadline|state|method|0)$/.test(key)
+        typeof value === 'string' && !/^(category|type|deadline|state|method|id|0)$/.test(key)
           ? value + tail
           : value,
       );

@@ -3,9 +3,12 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { sql } from 'kysely';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { openEmbedded } from '../src/platform/database/embedded';
 import { claimInstallation } from '../src/platform/database/installation';
+
+// Each command is a process of its own, which compiles the server and opens the database.
+vi.setConfig({ testTimeout: 180_000 });
 
 let dataDir, firstMigration;
 

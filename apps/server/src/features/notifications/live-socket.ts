@@ -47,7 +47,10 @@ export class LiveSocket implements OnModuleInit {
     // Browsers answer a protocol ping by themselves but cannot see it, so they get an event as well.
     let hasAnswered = true;
     const heartbeat = setInterval(() => {
-      if (!hasAnswered) return socket.terminate();
+      if (!hasAnswered) {
+        socket.terminate();
+        return;
+      }
       hasAnswered = false;
       socket.ping();
       send({ type: 'ping' });
