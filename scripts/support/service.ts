@@ -32,7 +32,7 @@ export async function stopProcess(child: ChildProcess, signal?: NodeJS.Signals):
 export async function startService(
   program: string,
   args: string[],
-  { probe, stopSignal, startLimitMs = 180_000, ...options }: ServiceOptions,
+  { probe, stopSignal, startLimitMs = 600_000, ...options }: ServiceOptions,
 ): Promise<Service> {
   const child = spawn(program, args, { ...options, stdio: ['ignore', 'pipe', 'pipe'] });
   let output = '';
