@@ -84,7 +84,9 @@ export function ApplicantTable({ type, onDecide, ...table }: ApplicantTableProps
           title: t('inbox.decision'),
           width: 240,
           align: 'right',
-          render: (applicant) => <ApplicantMoves applicant={applicant} onDecide={onDecide} />,
+          render: (applicant) => (
+            <ApplicantMoves inTable applicant={applicant} onDecide={onDecide} />
+          ),
         },
       ]}
     />

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { applicationTones } from '@/features/campaigns';
 import { useLanguage } from '@/i18n';
-import { Avatar, Badge, Button, Column, Icon, Row, space, Text, useIsWide } from '@/ui';
+import { Avatar, Badge, Button, Column, Icon, Row, space, Text } from '@/ui';
 import type { Decision } from './DecisionDialog';
 
 interface CreatorLineProps {
@@ -45,13 +45,16 @@ export interface ApplicantMovesProps {
 }
 
 /** Accept and Reject while the server allows them, and afterwards the outcome. */
-export function ApplicantMoves({ applicant, onDecide }: ApplicantMovesProps): ReactNode {
+export function ApplicantMoves({
+  applicant,
+  onDecide,
+  inTable,
+}: ApplicantMovesProps & { inTable?: boolean }): ReactNode {
   const { t } = useTranslation(['brandCampaigns', 'campaigns', 'errors']);
-  const isWide = useIsWide();
   const { moves, status, dealId, acceptBlock } = applicant;
   if (moves.length === 0) {
     return (
-      <Row gap="sm" justify={isWide ? 'flex-end' : 'space-between'} wrap>
+      <Row gap="sm" justify={inTable ? 'flex-end' : 'space-between'} wrap>
         <Badge label={t(`inbox.tabs.${status}`)} tone={applicationTones[status]} />
         {dealId ? (
           <Button
@@ -64,7 +67,7 @@ export function ApplicantMoves({ applicant, onDecide }: ApplicantMovesProps): Re
     );
   }
   return (
-    <Column gap="xs" style={{ alignSelf: 'stretch', paddingLeft: isWide ? space.lg : 0 }}>
+    <Column gap="xs" style={{ alignSelf: 'stretch', paddingLeft: inTable ? space.lg : 0 }}>
       <Row gap="sm" wrap>
         {[...moves].reverse().map((move) => (
           <Button
