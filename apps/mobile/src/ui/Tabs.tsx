@@ -1,5 +1,11 @@
-import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useRef, type ReactNode } from 'react';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type LayoutChangeEvent,
+} from 'react-native';
 import { Text } from './Text';
 import { radius, space, touchTarget, useColors } from './theme';
 import { Touchable } from './Touchable';
@@ -21,8 +27,16 @@ export function Tabs<Value extends string>({
 }: TabsProps<Value>): ReactNode {
   const colors = useColors();
   const isWide = useIsWide();
+  const { width: room } = useWindowDimensions();
+  const scroller = useRef<ScrollView>(null);
+  // A link can open a tab that starts out past the screen's edge.
+  const reveal = ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
+    const overflow = layout.x + layout.width + 2 * space.lg - room;
+    if (overflow > 0) scroller.current?.scrollTo({ x: overflow, animated: false });
+  };
   return (
     <ScrollView
+      ref={scroller}
       horizontal
       showsHorizontalScrollIndicator={false}
       style={[styles.scroller, !isWide && { marginHorizontal: -space.lg }]}
@@ -42,6 +56,7 @@ export function Tabs<Value extends string>({
               role="tab"
               aria-selected={selected}
               onPress={() => onChange(tab.value)}
+              onLayout={(event) => selected && reveal(event)}
               style={[
                 styles.tab,
                 isWide ? styles.roomy : styles.fill,
