@@ -5,8 +5,7 @@ import type { LocalFile } from './picker';
 // The compressor sometimes reports success and writes little more than a header.
 const nearlyEmptyBytes = 2048;
 
-/** A smaller copy for a slow network, or the original when compressing fails or gains nothing. */
-export async function compress(
+async function shrink(
   file: LocalFile,
   onProgress?: (fraction: number) => void,
 ): Promise<LocalFile> {
@@ -27,4 +26,17 @@ export async function compress(
   } catch {
     return original;
   }
+}
+
+// A cheap phone has the memory and the encoders for one file at a time.
+let queue: Promise<unknown> = Promise.resolve();
+
+/** A smaller copy for a slow network, or the original when compressing fails or gains nothing. */
+export function compress(
+  file: LocalFile,
+  onProgress?: (fraction: number) => void,
+): Promise<LocalFile> {
+  const result = queue.then(() => shrink(file, onProgress));
+  queue = result.catch(() => undefined);
+  return result;
 }

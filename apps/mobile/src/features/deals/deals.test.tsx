@@ -12,6 +12,7 @@ import {
   fileOnDisk,
   renderApp,
   screen,
+  waitFor,
   willPick,
 } from '@/testing';
 
@@ -95,6 +96,22 @@ test('a video is compressed and uploaded, and then sent with its caption', async
   expect(calls('submitDraft')).toMatchObject([
     { body: { fileIds: [calls('finishUpload')[0].body.uploadId], caption: '#Ad Chai time' } },
   ]);
+});
+
+test('files are compressed one at a time', async () => {
+  const { pick } = await startDraft();
+  let finishFirst;
+  const compressor = jest.mocked(Video.compress).mockClear();
+  compressor.mockImplementationOnce(
+    (uri) => new Promise((done) => (finishFirst = () => done(uri))),
+  );
+  await pick('first.mp4', 10_000);
+  await pick('second.mp4', 10_000);
+  expect(await screen.findAllByText(/Compressing/)).toHaveLength(2);
+  expect(compressor).toHaveBeenCalledTimes(1);
+
+  await act(async () => finishFirst());
+  await waitFor(() => expect(screen.getAllByText('Uploaded')).toHaveLength(2));
 });
 
 test('a failed upload holds the draft back, and Retry carries on from where it stopped', async () => {
