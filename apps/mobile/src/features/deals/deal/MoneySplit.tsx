@@ -62,12 +62,13 @@ function Cancelled({ deal }: DealProps): ReactNode {
   );
 }
 
-function Paid({ deal }: DealProps): ReactNode {
+function Rupees({ deal }: DealProps): ReactNode {
   const { t } = useTranslation(['deals', 'common']);
   const isCreator = deal.viewer === 'creator';
+  const brandLabel = deal.status === 'paid' ? 'split.youPaid' : 'split.youPay';
   return (
     <>
-      <Headline label={t(isCreator ? 'split.youGet' : 'split.youPay')}>
+      <Headline label={t(isCreator ? 'split.youGet' : brandLabel)}>
         <Money
           paise={isCreator ? deal.amountPaise : deal.totalPaise}
           variant="display"
@@ -94,7 +95,7 @@ function Paid({ deal }: DealProps): ReactNode {
 /** What was agreed. Both sides see the same split, each led by its own figure. */
 export function MoneySplit({ deal }: DealProps): ReactNode {
   const { t } = useTranslation('deals');
-  const Agreed = isBarter(deal) ? Barter : Paid;
+  const Agreed = isBarter(deal) ? Barter : Rupees;
   return (
     <Card accessibilityLabel={t('split.title')}>
       {deal.status === 'cancelled' ? <Cancelled deal={deal} /> : <Agreed deal={deal} />}

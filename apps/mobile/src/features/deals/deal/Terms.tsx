@@ -1,8 +1,7 @@
-import CircleDot from 'lucide-react-native/icons/circle-dot';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Divider } from 'react-native-paper';
-import { Button, Card, Column, Heading, Icon, Row, space, Text } from '@/ui';
+import { Button, Card, Column, Heading, Row, space, Text } from '@/ui';
 import type { DealProps } from '../facts';
 
 const foldedLines = 6;
@@ -38,9 +37,9 @@ export function Terms({ deal }: DealProps): ReactNode {
         <Heading variant="strong">{t('terms.deliverables')}</Heading>
         {deal.deliverables.map((deliverable, index) => (
           <Row key={index} gap="sm" align="flex-start">
-            <Column style={{ paddingTop: space.xs }}>
-              <Icon icon={CircleDot} size={16} tone="primary" />
-            </Column>
+            <Text aria-hidden tone="muted" style={{ flexShrink: 0 }}>
+              •
+            </Text>
             <Text>{deliverable}</Text>
           </Row>
         ))}

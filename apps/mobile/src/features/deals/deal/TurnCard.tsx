@@ -5,6 +5,7 @@ import { Divider } from 'react-native-paper';
 import { useDates } from '@/i18n';
 import { Card, Column, Fact, Notice, Text } from '@/ui';
 import { nameOf, wordsOf, type Deal, type DealProps } from '../facts';
+import { OpenFeedback } from '../OpenFeedback';
 import { Quote } from '../Quote';
 import { dealStatusOf, standingOf } from '../standing';
 import { StatusBadge } from '../StatusBadge';
@@ -33,15 +34,6 @@ function useTurnSentence(deal: Deal): string {
   if (standing === 'cancelled') return t('turn.cancelled', words);
   const news = payoutNewsOf(deal);
   return news ? t(`turn.payout.${news}`, words) : t(`turn.${deal.viewer}.${standing}`, words);
-}
-
-/** The changes that were asked for last, while they still matter. */
-export function OpenFeedback({ deal }: DealProps): ReactNode {
-  const { t } = useTranslation('deals');
-  const draft = deal.drafts.find(({ feedback }) => feedback);
-  const isOpen = deal.status === 'changes_requested' || deal.status === 'submitted';
-  if (!isOpen || !draft?.feedback) return null;
-  return <Quote label={t('turn.askedOn', { version: draft.version })}>{draft.feedback}</Quote>;
 }
 
 function PayoutReceipt({ destination, sentAt, utr }: Schemas['Payout']): ReactNode {

@@ -18,7 +18,7 @@ function useStageHeight(files: Media[]): number {
   return Math.min(Math.max(stageHeight.min, ...heights), stageHeight.max);
 }
 
-/** One file large, and the others as thumbnails under it. */
+/** One file large. The thumbnails come first, so that nobody approves without knowing of the rest. */
 export function Gallery({ files }: { files: Media[] }): ReactNode {
   const { t } = useTranslation('deals');
   const colors = useColors();
@@ -30,13 +30,6 @@ export function Gallery({ files }: { files: Media[] }): ReactNode {
   const Stage = shown.kind === 'video' ? Video : Photo;
   return (
     <>
-      <View style={{ height, backgroundColor: colors.sunken }}>
-        <Stage
-          key={shown.id}
-          file={shown}
-          label={t(`media.${shown.kind}`, { number: chosen + 1 })}
-        />
-      </View>
       {files.length > 1 && (
         <Row
           role="tablist"
@@ -62,6 +55,13 @@ export function Gallery({ files }: { files: Media[] }): ReactNode {
           ))}
         </Row>
       )}
+      <View style={{ height, backgroundColor: colors.sunken }}>
+        <Stage
+          key={shown.id}
+          file={shown}
+          label={t(`media.${shown.kind}`, { number: chosen + 1 })}
+        />
+      </View>
     </>
   );
 }
