@@ -25,7 +25,7 @@ test('a creator’s Home has her work, her figures and campaigns for her', async
   const page = await openAs(creator);
 
   await expect(page.getByRole('link', { name: /Paid to you/ })).toContainText('Pending₹2,500');
-  await expect(page.getByRole('link', { name: 'Accepted: 1' })).toBeVisible();
+  await expect(page.getByRole('link', { name: '1 Accepted' })).toBeVisible();
   // Other tests' campaigns may rank higher, so any one will do.
   await expect(page.getByRole('button', { name: 'Apply' }).first()).toBeEnabled();
   await expectAccessible(page);
@@ -47,7 +47,7 @@ test('a brand’s Home has its bills, drafts, applicants and campaigns', async (
   for (const name of [
     'Pay ₹11,800 for 1 invoice',
     'Answer 1 applicant',
-    'Active campaigns: 1',
+    '1 Active campaigns',
     '2 of 5 slots filled',
   ])
     await expect(page.getByRole('link', { name })).toBeVisible();

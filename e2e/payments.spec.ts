@@ -24,7 +24,13 @@ test('Check 8: paying a ₹10,000 deal online pays out ₹10,000 and invoices �
   actors,
   openAs,
 }) => {
-  const deal = await actors.deal('approved');
+  // In Karnataka, as the platform is, so the GST is split in two.
+  const billing = {
+    legalName: 'Masala Mill LLP',
+    address: '4 MG Road, Bengaluru 560001',
+    state: '29',
+  } as const;
+  const deal = await actors.deal('approved', { brand: await actors.brand({ billing }) });
   await addUpi(deal.creator);
 
   const brand = await openAs(deal.brand, appPaths.deal(deal.id));
@@ -47,7 +53,7 @@ test('Check 8: paying a ₹10,000 deal online pays out ₹10,000 and invoices �
   expect(await readFile(await download.path(), 'latin1')).toMatch(/^%PDF-/);
 
   const creator = await openAs(deal.creator);
-  await expect(creator.getByRole('link', { name: 'Paid: 1' })).toBeVisible();
+  await expect(creator.getByRole('link', { name: '1 Paid' })).toBeVisible();
   await creator.getByRole('link', { name: 'Earnings' }).click();
   await expect(creator.getByRole('link', { name: /Masala Mill/ })).toContainText(/₹10,000.*Sent/);
   await expectAccessible(creator);

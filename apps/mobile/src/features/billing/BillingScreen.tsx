@@ -2,7 +2,7 @@ import { appPaths } from '@seedha/api';
 import { router, useLocalSearchParams } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { openTab } from '@/platform/navigation';
 import { useBrand } from '@/session';
@@ -18,14 +18,16 @@ import {
   Skeleton,
   Tabs,
   Text,
-  useIsWide,
+  useIsRoomy,
+  itemsOf,
 } from '@/ui';
 import { InvoiceRow } from './InvoiceRow';
 import { InvoiceTable } from './InvoiceTable';
+import { PayButton } from './PayButton';
 import { useCheckout } from './useCheckout';
 import { invoiceTabs, useInvoices, type Invoices } from './useInvoices';
 
-function Owed({ unpaid }: Pick<Invoices, 'unpaid'>): ReactNode {
+function Owed({ unpaid, children }: PropsWithChildren<Pick<Invoices, 'unpaid'>>): ReactNode {
   const { t } = useTranslation('billing');
   if (!unpaid) return <Skeleton height={122} />;
   const { unpaidCount: count, unpaidPaise } = unpaid;
@@ -47,13 +49,22 @@ function Owed({ unpaid }: Pick<Invoices, 'unpaid'>): ReactNode {
           tone={count > 0 ? 'attention' : 'money'}
         />
       </Row>
+      {children}
     </Card>
   );
 }
 
+/** For a list without ticks. It shows only when every unpaid invoice has been listed. */
+function PayAll({ query, unpaid }: Invoices): ReactNode {
+  const mayPay = useBrand().can.includes('pay');
+  const dealIds = itemsOf(query).flatMap(({ paidAt, dealId }) => (paidAt ? [] : [dealId]));
+  if (!mayPay || dealIds.length < 2 || dealIds.length !== unpaid?.unpaidCount) return null;
+  return <PayButton dealIds={dealIds} totalPaise={unpaid.unpaidPaise} />;
+}
+
 export function BillingScreen(): ReactNode {
   const { t } = useTranslation('billing');
-  const isWide = useIsWide();
+  const hasTable = useIsRoomy();
   const params = useLocalSearchParams<{ tab?: string }>();
   const tab = invoiceTabs.find((known) => known === params.tab) ?? 'all';
   const { query, unpaid } = useInvoices(useBrand().id, tab);
@@ -61,7 +72,9 @@ export function BillingScreen(): ReactNode {
 
   const header = (
     <Column>
-      {(unpaid ?? !query.error) && <Owed unpaid={unpaid} />}
+      {(unpaid ?? !query.error) && (
+        <Owed unpaid={unpaid}>{!hasTable && <PayAll query={query} unpaid={unpaid} />}</Owed>
+      )}
       <Tabs
         label={t('invoices')}
         value={tab}
@@ -84,8 +97,8 @@ export function BillingScreen(): ReactNode {
   );
 
   return (
-    <Screen title={t('title')} width="full" scroll={isWide}>
-      {isWide ? (
+    <Screen title={t('title')} width="full" scroll={hasTable}>
+      {hasTable ? (
         <Column>
           {header}
           <InvoiceTable query={query} empty={empty} />

@@ -27,7 +27,7 @@ function useColumns(): TableColumn<Invoice>[] {
   return [
     {
       title: t('table.invoice'),
-      flex: 1.4,
+      width: 140,
       render: ({ number, issuedAt }) => (
         <>
           <Text variant="label">{number}</Text>
@@ -66,7 +66,12 @@ function useColumns(): TableColumn<Invoice>[] {
       align: 'right',
       render: ({ totalPaise }) => <Money paise={totalPaise} />,
     },
-    { title: t('table.status'), flex: 1.4, render: (row) => <InvoiceStatus invoice={row} /> },
+    {
+      title: t('table.status'),
+      flex: 1.5,
+      align: 'right',
+      render: (row) => <InvoiceStatus invoice={row} />,
+    },
     {
       title: t('table.file'),
       width: 88,

@@ -3,17 +3,17 @@ import { formatRupees } from '@seedha/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '@/api';
-import { Button, type ButtonProps } from '@/ui';
+import { Button } from '@/ui';
 import { useCheckout } from './useCheckout';
 
-interface PayButtonProps extends Pick<ButtonProps, 'variant'> {
+interface PayButtonProps {
   dealIds: string[];
   totalPaise: number;
   /** The last try, if there was one. */
   payment?: Schemas['Payment'] | null;
 }
 
-export function PayButton({ dealIds, totalPaise, payment, variant }: PayButtonProps): ReactNode {
+export function PayButton({ dealIds, totalPaise, payment }: PayButtonProps): ReactNode {
   const { t } = useTranslation(['billing', 'common']);
   const isOnline = useIsOnline();
   const checkout = useCheckout();
@@ -21,7 +21,6 @@ export function PayButton({ dealIds, totalPaise, payment, variant }: PayButtonPr
   return (
     <>
       <Button
-        variant={variant}
         label={t(payment?.status === 'failed' ? 'retryPayment' : 'pay', { amount })}
         loading={checkout.isPaying(dealIds)}
         disabledReason={isOnline ? null : t('common:needsConnection')}

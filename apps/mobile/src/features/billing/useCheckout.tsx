@@ -18,7 +18,7 @@ export function useCheckout(): Checkout {
   const { t } = useTranslation('billing');
   const order = api.useMutation('post', '/payments', { meta: { refresh: false } });
   const started = order.data;
-  const paying = order.isPending || started ? order.variables?.body.dealIds : undefined;
+  const paying = order.isPending || started ? order.variables.body.dealIds : undefined;
 
   // Someone who closes the page may have paid, so both ways out lead to the result.
   const showResult = (paymentId: string): void => {

@@ -1,16 +1,12 @@
 import type { Schemas } from '@seedha/api';
 import { router } from 'expo-router';
-import AtSign from 'lucide-react-native/icons/at-sign';
-import Landmark from 'lucide-react-native/icons/landmark';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDates } from '@/i18n';
 import { Button, Card, Column, IconTile, Notice, Row, space, Text } from '@/ui';
 import { earningsPaths } from './paths';
-import { payoutState } from './PayoutRow';
-
-export const methodIcons = { upi: AtSign, bank: Landmark };
+import { payoutState } from './PayoutParts';
 
 const edit = (): void => router.push(earningsPaths.details);
 
@@ -23,8 +19,13 @@ export function DetailsCard({ earnings }: { earnings: Schemas['Earnings'] }): Re
   return (
     <Card accessibilityLabel={t('title')}>
       <Row>
-        <IconTile icon={details ? methodIcons[details.method] : Wallet} size={44} />
+        {!details && <IconTile icon={Wallet} size={44} />}
         <Column gap="none" grow>
+          {details && (
+            <Text variant="caption" tone="muted">
+              {t('goesTo')}
+            </Text>
+          )}
           <Text variant="strong">{details?.destination ?? t('missing')}</Text>
           <Text variant="small" tone="muted">
             {details?.holderName ?? t('missingNote')}

@@ -1,9 +1,12 @@
+import AtSign from 'lucide-react-native/icons/at-sign';
+import Landmark from 'lucide-react-native/icons/landmark';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ChoiceField, Column, TextField, type RequestForm } from '@/ui';
-import { methodIcons } from './DetailsCard';
 import { payoutMethods, type TypedDetails } from './payoutDetails';
+
+const methodIcons = { upi: AtSign, bank: Landmark };
 
 export function DetailsFields({ control, submit }: RequestForm<TypedDetails>): ReactNode {
   const { t } = useTranslation('earnings', { keyPrefix: 'form' });

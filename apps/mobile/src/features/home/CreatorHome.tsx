@@ -24,6 +24,9 @@ interface HomeProps {
 
 const countedTabs = ['applied', 'accepted', 'submitted', 'paid'] as const;
 
+const isNew = ({ counts }: HomeProps['home']): boolean =>
+  Object.values(counts).every((count) => count === 0);
+
 function GettingStarted(): ReactNode {
   const { t } = useTranslation('home', { keyPrefix: 'creator.start' });
   const isVerified = useCreator().verification === 'verified';
@@ -53,7 +56,7 @@ function GettingStarted(): ReactNode {
 
 function NextUp({ home }: HomeProps): ReactNode {
   const { t } = useTranslation('home');
-  if (Object.values(home.counts).every((count) => count === 0)) return <GettingStarted />;
+  if (isNew(home)) return <GettingStarted />;
   return (
     <>
       <InstagramNotice />
@@ -117,6 +120,7 @@ export function CreatorHome(): ReactNode {
       <QueryState query={dashboard} skeleton={<HomeSkeleton />}>
         {(home) => (
           <HomeLayout
+            isNew={isNew(home)}
             first={<NextUp home={home} />}
             figures={<CreatorFigures home={home} />}
             campaigns={<Recommended home={home} />}

@@ -16,17 +16,12 @@ export function Figures({ figures }: { figures: Figure[] }): ReactNode {
     <Card flush>
       <Row gap="none" align="stretch" wrap style={styles.grid}>
         {figures.map(({ label, value, tone, href }) => (
-          <Touchable
-            key={label}
-            href={href}
-            aria-label={`${label}: ${value}`}
-            style={[styles.cell, { borderColor }]}
-          >
-            <Text variant="small" tone="muted">
-              {label}
-            </Text>
+          <Touchable key={label} href={href} style={[styles.cell, { borderColor }]}>
             <Text variant="title" tone={tone} style={styles.value}>
               {value}
+            </Text>
+            <Text variant="small" tone="muted">
+              {label}
             </Text>
           </Touchable>
         ))}
@@ -39,9 +34,6 @@ const styles = StyleSheet.create({
   // The outer cells' lines slip under the card's edge.
   grid: { marginTop: -1, marginLeft: -1 },
   cell: {
-    // The number is drawn first, but read after its label.
-    flexDirection: 'column-reverse',
-    justifyContent: 'flex-end',
     flexGrow: 1,
     minWidth: '50%',
     paddingHorizontal: space.lg,

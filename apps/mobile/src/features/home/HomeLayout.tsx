@@ -1,26 +1,36 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { openTab } from '@/platform/navigation';
-import { Button, Column, Row, Skeleton, SkeletonCards, space } from '@/ui';
-
-const twoColumnsFrom = 1180;
+import {
+  Button,
+  Column,
+  Row,
+  sideColumnWidth,
+  Skeleton,
+  SkeletonCards,
+  space,
+  useIsRoomy,
+} from '@/ui';
 
 interface HomeLayoutProps {
   /** What waits on this person. */
   first: ReactNode;
   figures: ReactNode;
   campaigns: ReactNode;
+  /** A newcomer's figures are all zero, so they come last. */
+  isNew?: boolean;
 }
 
 /** One column in order of urgency. With room to spare, the figures move to the side. */
-export function HomeLayout({ first, figures, campaigns }: HomeLayoutProps): ReactNode {
-  if (useWindowDimensions().width < twoColumnsFrom) {
+export function HomeLayout({ first, figures, campaigns, isNew }: HomeLayoutProps): ReactNode {
+  if (!useIsRoomy()) {
     return (
       <Column gap="xl">
         {first}
-        {figures}
+        {!isNew && figures}
         {campaigns}
+        {isNew && figures}
       </Column>
     );
   }
@@ -62,6 +72,6 @@ export function SeeAll({ path, name }: { path: string; name: string }): ReactNod
 }
 
 const styles = StyleSheet.create({
-  side: { width: 340 },
+  side: { width: sideColumnWidth },
   seeAll: { marginVertical: -10, marginRight: -space.md },
 });

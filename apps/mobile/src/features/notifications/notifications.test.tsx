@@ -26,5 +26,7 @@ test('a notification about another brand opens in that brand’s workspace', asy
 
   await waitFor(() => expect(calls('listInvoices')[0]?.params).toEqual({ brandId: other.id }));
   expect(path()).toBe('/billing');
-  expect(calls('readNotification')).toMatchObject([{ params: { notificationId: notification.id } }]);
+  expect(calls('readNotification')).toMatchObject([
+    { params: { notificationId: notification.id } },
+  ]);
 });

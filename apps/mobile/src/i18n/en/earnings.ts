@@ -9,6 +9,7 @@ export const earnings = {
     action: 'Find a campaign',
   },
   referralReward: 'Referral reward',
+  table: { deal: 'Brand and campaign', status: 'Status', amount: 'Amount' },
   payout: {
     sent: { label: 'Sent', why: '{{day}}, to {{destination}}' },
     bank: { label: 'On its way', why: 'The bank is sending it.' },
@@ -22,6 +23,7 @@ export const earnings = {
   },
   details: {
     title: 'Payout details',
+    goesTo: 'Your money goes to',
     missing: 'Where should your money go?',
     missingNote: 'Add a UPI ID or bank account. Brands never see it.',
     add: 'Add payout details',

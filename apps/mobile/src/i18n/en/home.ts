@@ -18,7 +18,7 @@ export const home = {
   creator: {
     caughtUp: 'We will tell you when a brand answers.',
     sendDraft: 'Send your draft',
-    makeChanges: 'Make the changes asked for',
+    makeChanges: 'Make the requested changes',
     agreeToTerms: 'Look at the new terms',
     addDetails: { title: 'Get your {{amount}}', about: 'Add a UPI ID or bank account.' },
     fixDetails: {
@@ -57,7 +57,7 @@ export const home = {
     moreDraftsAbout: 'They are all under Deals.',
     pay_one: 'Pay {{amount}} for {{count}} invoice',
     pay_other: 'Pay {{amount}} for {{count}} invoices',
-    payAbout: 'You approved the work. Creators are paid when you pay.',
+    payAbout: 'Creators are paid when you pay.',
     answerApplicants_one: 'Answer {{count}} applicant',
     answerApplicants_other: 'Answer {{count}} applicants',
     active: 'Active campaigns',

@@ -12,6 +12,7 @@ export const earnings: Translation<typeof english> = {
     action: 'कैंपेन खोजें',
   },
   referralReward: 'रेफ़रल का इनाम',
+  table: { deal: 'ब्रांड और कैंपेन', status: 'स्थिति', amount: 'रकम' },
   payout: {
     sent: { label: 'भेज दिए', why: '{{day}} को {{destination}} पर' },
     bank: { label: 'रास्ते में', why: 'बैंक पैसे भेज रहा है।' },
@@ -25,6 +26,7 @@ export const earnings: Translation<typeof english> = {
   },
   details: {
     title: 'पेआउट की जानकारी',
+    goesTo: 'आपके पैसे यहाँ आते हैं',
     missing: 'आपके पैसे कहाँ भेजें?',
     missingNote: 'UPI ID या बैंक खाता जोड़ें। यह ब्रांड को कभी नहीं दिखता।',
     add: 'पेआउट की जानकारी जोड़ें',

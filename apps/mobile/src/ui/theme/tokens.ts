@@ -75,6 +75,8 @@ export type Space = keyof typeof space;
 export const radius = { sm: 8, md: 12, lg: 16, xl: 24, pill: 999 };
 export const touchTarget = 48;
 export const wideFrom = 900;
+export const roomyFrom = 1180;
+export const sideColumnWidth = 340;
 export const contentWidth = { form: 560, reading: 760, full: 1200 };
 
 // Line heights leave room for Devanagari's marks above and below the line.
