@@ -1,6 +1,6 @@
 export { api, client, paged, replyOf } from './client';
 export { describeError, errorCode, isRefusal } from './errors';
-export { useIsOnline } from './online';
+export { useIsInForeground, useIsOnline } from './online';
 export { queryClient, toastFailure } from './queryClient';
 export { authHeaders } from './session';
 export { useUploads, type UploadItem, type Uploads } from './useUploads';

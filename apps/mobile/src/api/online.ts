@@ -19,3 +19,10 @@ const subscribe = (listener: () => void): (() => void) => onlineManager.subscrib
 export function useIsOnline(): boolean {
   return useSyncExternalStore(subscribe, () => onlineManager.isOnline());
 }
+
+const subscribeToFocus = (listener: () => void): (() => void) => focusManager.subscribe(listener);
+
+/** False while the app is in the background, or its tab is hidden. */
+export function useIsInForeground(): boolean {
+  return useSyncExternalStore(subscribeToFocus, () => focusManager.isFocused());
+}

@@ -12,6 +12,7 @@ import { authHeaders } from './session';
 
 const purposes = {
   logo: { prepare: shrinkLogo, maxBytes: limits.logoBytes },
+  chat: { prepare: compress, maxBytes: limits.chatImageBytes },
   draft: { prepare: compress, maxBytes: limits.draftFileBytes },
 };
 

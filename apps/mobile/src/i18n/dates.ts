@@ -23,6 +23,8 @@ export function inIndia(dayOrInstant: string, language: Language): Dayjs {
 export interface DateFormats {
   /** `6 Jan`, with the year when it is not this one. Takes a day or an instant. */
   day: (dayOrInstant: string) => string;
+  /** `4:15 PM` */
+  time: (instant: string) => string;
   /** `6 Jan, 4:15 PM` */
   dayAndTime: (instant: string) => string;
   /** `2 hours ago` */
@@ -35,9 +37,11 @@ export function dateFormats(language: Language): DateFormats {
     const year = date.format('YYYY') === today().slice(0, 4) ? '' : ' YYYY';
     return date.format(`D ${language === 'hi' ? 'MMMM' : 'MMM'}${year}`);
   };
+  const time = (instant: string): string => inIndia(instant, language).format('h:mm A');
   return {
     day,
-    dayAndTime: (instant) => `${day(instant)}, ${inIndia(instant, language).format('h:mm A')}`,
+    time,
+    dayAndTime: (instant) => `${day(instant)}, ${time(instant)}`,
     // A phone whose clock runs slow must not show the past as the future.
     ago: (instant) =>
       dayjs(Math.min(Date.parse(instant), Date.now()))

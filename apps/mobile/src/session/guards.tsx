@@ -22,8 +22,7 @@ export function SignedOutOnly({ children }: PropsWithChildren): ReactNode {
 function WithMe({ children }: PropsWithChildren): ReactNode {
   const { t } = useTranslation();
   const { primary } = useColors();
-  // The interval keeps the bell and the review status current while the app is open.
-  const me = api.useQuery('get', '/me', undefined, { refetchInterval: 30_000 });
+  const me = api.useQuery('get', '/me');
   if (me.data) return <MeContext value={me.data}>{children}</MeContext>;
   return (
     <Column grow justify="center">

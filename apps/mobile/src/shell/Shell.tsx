@@ -1,5 +1,7 @@
 import { usePathname } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useOutboxDelivery } from '@/features/chat';
+import { useLive } from '@/live';
 import { Navigator } from '@/platform/navigation';
 import { Column, Row, ScreenChrome, useIsWide } from '@/ui';
 import { HeaderActions } from './HeaderActions';
@@ -12,6 +14,8 @@ const phoneHeader = { headerActions: <HeaderActions />, switcher: <WorkspaceSwit
 
 /** The frame around every signed-in screen: tabs on a phone, a rail on a laptop. */
 export function Shell(): ReactNode {
+  useLive();
+  useOutboxDelivery();
   const isWide = useIsWide();
   const isAtTab = tabPaths.includes(usePathname());
   const hasTabBar = isAtTab && !isWide;

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { tabLink } from '@/platform/navigation';
-import { useMe, useSide } from '@/session';
+import { useMe } from '@/session';
 import { isWithin } from '@/session/paths';
 import {
   Column,
@@ -21,7 +21,8 @@ import {
   useColors,
 } from '@/ui';
 import { useBellLabel } from './HeaderActions';
-import { isUnderTab, tabs } from './tabs';
+import { isUnderTab } from './tabs';
+import { useTabs } from './useTabs';
 import { WorkspaceAvatar, WorkspaceSwitcher } from './WorkspaceSwitcher';
 
 interface RailItemProps {
@@ -88,12 +89,14 @@ export function SideRail(): ReactNode {
         </View>
         <WorkspaceSwitcher />
         <Column gap="xs" grow>
-          {tabs[useSide()].map((tab) => {
+          {useTabs().map((tab) => {
             const isCurrent = isUnderTab(path, tab);
             return (
               <RailItem
                 key={tab.path}
-                label={t(`nav.${tab.label}`)}
+                label={tab.name}
+                accessibilityLabel={tab.fullName}
+                count={tab.count}
                 leading={<Icon icon={tab.icon} tone={isCurrent ? 'primary' : 'muted'} />}
                 isCurrent={isCurrent}
                 path={tab.path}

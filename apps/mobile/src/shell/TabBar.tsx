@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { tabLink } from '@/platform/navigation';
-import { useSide } from '@/session';
-import { Icon, radius, space, Text, Touchable, useColors } from '@/ui';
-import { tabs } from './tabs';
+import { CountBadge, Icon, radius, space, Text, Touchable, useColors } from '@/ui';
+import { useTabs } from './useTabs';
 
 export function TabBar(): ReactNode {
   const { t } = useTranslation();
@@ -22,17 +21,25 @@ export function TabBar(): ReactNode {
         { backgroundColor: colors.surface, borderColor: colors.hairline, paddingBottom: bottom },
       ]}
     >
-      {tabs[useSide()].map((tab) => {
+      {useTabs().map((tab) => {
         const isCurrent = tab.path === path;
         const tone = isCurrent ? 'primary' : 'muted';
         return (
-          <Touchable key={tab.path} {...tabLink(tab.path, isCurrent)} style={styles.tab}>
+          <Touchable
+            key={tab.path}
+            aria-label={tab.fullName}
+            {...tabLink(tab.path, isCurrent)}
+            style={styles.tab}
+          >
             <View style={[styles.pill, isCurrent && { backgroundColor: colors.primarySoft }]}>
               <Icon icon={tab.icon} size={22} tone={tone} />
             </View>
             <Text variant="caption" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.3}>
-              {t(`nav.${tab.label}`)}
+              {tab.name}
             </Text>
+            <View style={styles.count}>
+              <CountBadge count={tab.count} />
+            </View>
           </Touchable>
         );
       })}
@@ -43,6 +50,7 @@ export function TabBar(): ReactNode {
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', borderTopWidth: 1 },
   tab: { flex: 1, alignItems: 'center', gap: 2, paddingTop: space.sm, paddingBottom: 6 },
+  count: { position: 'absolute', top: space.xs, left: '50%', marginLeft: space.xs },
   pill: {
     width: 56,
     height: 32,

@@ -3,6 +3,7 @@ import BriefcaseBusiness from 'lucide-react-native/icons/briefcase-business';
 import Handshake from 'lucide-react-native/icons/handshake';
 import House from 'lucide-react-native/icons/house';
 import Megaphone from 'lucide-react-native/icons/megaphone';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { Side } from '@/session';
@@ -10,7 +11,7 @@ import { isWithin } from '@/session/paths';
 import type { IconType } from '@/ui';
 
 export interface Tab {
-  label: 'home' | 'campaigns' | 'work' | 'earnings' | 'deals' | 'billing';
+  label: 'home' | 'campaigns' | 'work' | 'chats' | 'earnings' | 'deals' | 'billing';
   path: string;
   icon: IconType;
   /** Another root whose screens belong under this tab. */
@@ -18,6 +19,7 @@ export interface Tab {
 }
 
 const home: Tab = { label: 'home', path: appPaths.home, icon: House };
+const chats: Tab = { label: 'chats', path: appPaths.chats, icon: MessageCircle };
 
 /** The bar holds up to five. */
 export const tabs: Record<Side, Tab[]> = {
@@ -25,12 +27,14 @@ export const tabs: Record<Side, Tab[]> = {
     home,
     { label: 'campaigns', path: appPaths.feed, icon: Megaphone },
     { label: 'work', path: appPaths.work, icon: BriefcaseBusiness, also: '/deals' },
+    chats,
     { label: 'earnings', path: appPaths.earnings, icon: Wallet },
   ],
   brand: [
     home,
     { label: 'campaigns', path: appPaths.brandCampaigns, icon: Megaphone },
     { label: 'deals', path: appPaths.brandDeals, icon: Handshake, also: '/deals' },
+    chats,
     { label: 'billing', path: appPaths.billing, icon: ReceiptText, also: '/payments' },
   ],
 };

@@ -55,3 +55,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: box(100),
   };
 });
+
+globalThis.WebSocket = require('./fakeSocket').FakeSocket;
+beforeEach(() => void require('./fakeSocket').sockets.splice(0));

@@ -31,6 +31,8 @@ export interface ScreenProps {
   subtitle?: string;
   /** Shows the back arrow. It leads to this path when the screen was opened by a link. */
   back?: string;
+  /** A picture before the title. */
+  leading?: ReactNode;
   actions?: ReactNode;
   /** The main action, pinned above the keyboard and the home bar. */
   footer?: ReactNode;
@@ -45,6 +47,7 @@ export function Screen({
   title,
   subtitle,
   back,
+  leading,
   actions,
   footer,
   onRefresh,
@@ -97,6 +100,7 @@ export function Screen({
               <IconButton icon={ArrowLeft} label={t('back')} onPress={() => goBack(back)} />
             </View>
           )}
+          {leading ? <View style={styles.leading}>{leading}</View> : null}
           <Column gap="none" grow>
             <Heading
               level={1}
@@ -161,6 +165,7 @@ const styles = StyleSheet.create({
   column: { width: '100%', alignSelf: 'center' },
   header: { minHeight: 64, paddingVertical: space.sm },
   wideHeader: { minHeight: 88, paddingTop: space.xl, paddingBottom: space.lg },
+  leading: { marginRight: space.sm },
   back: { marginLeft: -space.md },
   content: { gap: space.xl, paddingTop: space.xs },
 });

@@ -5,12 +5,14 @@ import { typedInput, type Input } from './typed';
 // Postgres stores neither NUL nor half a surrogate pair. Joiners stay: Hindi and emoji need them.
 const UNSTORABLE = /(?![\n\t])[\p{Cc}\p{Cs}]/gu;
 
+/** Typed text as it is stored and counted. */
+export function cleanText(text: string): string {
+  return text.replace(/\r\n?/g, '\n').replace(UNSTORABLE, '').normalize().trim();
+}
+
 /** Prose that may be empty and may span lines. */
 export function textInput(maxChars: number): z.ZodString {
-  return z
-    .string()
-    .overwrite((text) => text.replace(/\r\n?/g, '\n').replace(UNSTORABLE, '').normalize().trim())
-    .max(maxChars);
+  return z.string().overwrite(cleanText).max(maxChars);
 }
 
 /** A name or title: one line, with something in it to read. */

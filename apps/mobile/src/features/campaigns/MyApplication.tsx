@@ -3,7 +3,9 @@ import { formatRupees } from '@seedha/domain';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { api } from '@/api';
-import { Button, Column, ConfirmDialog, Notice, Text } from '@/ui';
+import { MessageButton } from '@/features/chat';
+import { useCreator } from '@/session';
+import { Button, Column, ConfirmDialog, Notice, Row, Text } from '@/ui';
 import { applicationTones } from './ApplicationBadge';
 import { hasNewTerms, type Application } from './NextStep';
 
@@ -18,12 +20,7 @@ function Withdraw({ campaign, application }: MyApplicationProps): ReactNode {
   const withdraw = api.useMutation('post', '/applications/{applicationId}/withdraw');
   return (
     <>
-      <Button
-        variant="outline"
-        label={t('withdraw.action')}
-        onPress={() => setIsAsking(true)}
-        style={{ alignSelf: 'flex-start' }}
-      />
+      <Button variant="outline" label={t('withdraw.action')} onPress={() => setIsAsking(true)} />
       <ConfirmDialog
         danger
         visible={isAsking}
@@ -42,6 +39,7 @@ function Withdraw({ campaign, application }: MyApplicationProps): ReactNode {
 /** Where the creator's application stands, and what it said. */
 export function MyApplication({ campaign, application }: MyApplicationProps): ReactNode {
   const { t } = useTranslation('campaigns');
+  const creator = useCreator();
   const { status, offer, note } = application;
   const brand = campaign.brand.name;
   const mustAgree = hasNewTerms(application);
@@ -63,7 +61,10 @@ export function MyApplication({ campaign, application }: MyApplicationProps): Re
           {note ? <Text variant="small">{t('application.note', { note })}</Text> : null}
         </Column>
       ) : null}
-      {status === 'applied' && <Withdraw campaign={campaign} application={application} />}
+      <Row gap="sm" wrap>
+        <MessageButton brandId={campaign.brand.id} creatorId={creator.id} />
+        {status === 'applied' && <Withdraw campaign={campaign} application={application} />}
+      </Row>
     </Notice>
   );
 }

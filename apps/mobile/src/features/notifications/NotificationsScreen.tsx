@@ -11,15 +11,7 @@ import { NotificationRow } from './NotificationRow';
 export function NotificationsScreen(): ReactNode {
   const { t } = useTranslation('notifications');
   const { creator, unreadNotifications } = useMe();
-  const list = api.useInfiniteQuery(
-    'get',
-    '/notifications',
-    {},
-    {
-      ...paged,
-      refetchInterval: 30_000,
-    },
-  );
+  const list = api.useInfiniteQuery('get', '/notifications', {}, paged);
   // A dot that stays is not worth a toast on the screen that the person went to see.
   const read = api.useMutation('post', '/notifications/{notificationId}/read', {
     meta: { quiet: true },

@@ -38,6 +38,7 @@ export const chat = {
   },
   composer: {
     label: 'Write a message',
+    placeholder: 'Message',
     send: 'Send',
     addPhoto: 'Add a photo',
     addDeal: 'Add a deal',

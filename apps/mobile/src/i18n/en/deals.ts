@@ -139,7 +139,6 @@ export const deals = {
     imageFailed: 'This photo didn’t load.',
     videoFailed: 'This video didn’t play here.',
     openOriginal: 'Open the original',
-    linkFailed: 'Couldn’t open that link.',
     caption: 'Caption',
   },
   compose: {

@@ -1,7 +1,7 @@
-import type { chat as en } from '../en/chat';
+import type { chat as english } from '../en/chat';
 import type { Translation } from '../translation';
 
-export const chat: Translation<typeof en> = {
+export const chat: Translation<typeof english> = {
   title: 'चैट',
   threadTitle: 'चैट',
   message: 'मैसेज करें',
@@ -41,6 +41,7 @@ export const chat: Translation<typeof en> = {
   },
   composer: {
     label: 'मैसेज लिखें',
+    placeholder: 'मैसेज',
     send: 'भेजें',
     addPhoto: 'फ़ोटो जोड़ें',
     addDeal: 'डील जोड़ें',

@@ -142,7 +142,6 @@ export const deals: Translation<typeof english> = {
     imageFailed: 'यह फ़ोटो लोड नहीं हुई।',
     videoFailed: 'यह वीडियो यहाँ नहीं चला।',
     openOriginal: 'असली फ़ाइल खोलें',
-    linkFailed: 'यह लिंक नहीं खुला।',
     caption: 'कैप्शन',
   },
   compose: {

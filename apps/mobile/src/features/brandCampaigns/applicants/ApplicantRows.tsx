@@ -2,6 +2,7 @@ import type { Schemas } from '@seedha/api';
 import { formatCount, formatRupees, type CampaignType } from '@seedha/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { MessageButton } from '@/features/chat';
 import { Card, Column, DataTable, Row, Text, type PagedQuery } from '@/ui';
 import { ApplicantMoves, CreatorLine, type ApplicantMovesProps } from './parts';
 
@@ -32,12 +33,22 @@ function useFigures(type: CampaignType): Figure[] {
   ];
 }
 
-type ApplicantCardProps = ApplicantMovesProps & { type: CampaignType };
+type ApplicantCardProps = ApplicantMovesProps & { type: CampaignType; brandId: string };
 
-export function ApplicantCard({ applicant, type, onDecide }: ApplicantCardProps): ReactNode {
+export function ApplicantCard({
+  applicant,
+  type,
+  brandId,
+  onDecide,
+}: ApplicantCardProps): ReactNode {
   return (
     <Card accessibilityLabel={applicant.creator.name}>
-      <CreatorLine creator={applicant.creator} />
+      <Row gap="xs" align="flex-start">
+        <Column grow>
+          <CreatorLine creator={applicant.creator} />
+        </Column>
+        <MessageButton compact brandId={brandId} creatorId={applicant.creator.id} />
+      </Row>
       <Row align="flex-start" gap="sm">
         {useFigures(type).map(({ title, of }) => (
           <Column key={title} gap="none" grow>
@@ -59,8 +70,13 @@ interface ApplicantTableProps extends Omit<ApplicantCardProps, 'applicant'> {
   empty: ReactNode;
 }
 
-export function ApplicantTable({ type, onDecide, ...table }: ApplicantTableProps): ReactNode {
-  const { t } = useTranslation('brandCampaigns');
+export function ApplicantTable({
+  type,
+  brandId,
+  onDecide,
+  ...table
+}: ApplicantTableProps): ReactNode {
+  const { t } = useTranslation(['brandCampaigns', 'chat']);
   return (
     <DataTable<Applicant>
       {...table}
@@ -86,6 +102,14 @@ export function ApplicantTable({ type, onDecide, ...table }: ApplicantTableProps
           align: 'right',
           render: (applicant) => (
             <ApplicantMoves inTable applicant={applicant} onDecide={onDecide} />
+          ),
+        },
+        {
+          title: t('chat:threadTitle'),
+          width: 64,
+          align: 'right',
+          render: ({ creator }) => (
+            <MessageButton compact brandId={brandId} creatorId={creator.id} />
           ),
         },
       ]}

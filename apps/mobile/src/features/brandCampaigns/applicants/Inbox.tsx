@@ -66,6 +66,7 @@ export function Inbox({ campaign, applicants, tab, onTabChange }: InboxProps): R
             query={applicants}
             empty={empty}
             type={campaign.type}
+            brandId={campaign.brandId}
             onDecide={setDecision}
           />
         </>
@@ -75,7 +76,12 @@ export function Inbox({ campaign, applicants, tab, onTabChange }: InboxProps): R
           header={header}
           empty={empty}
           renderItem={(applicant) => (
-            <ApplicantCard applicant={applicant} type={campaign.type} onDecide={setDecision} />
+            <ApplicantCard
+              applicant={applicant}
+              type={campaign.type}
+              brandId={campaign.brandId}
+              onDecide={setDecision}
+            />
           )}
         />
       )}

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { api } from '@/api';
 import { InvoiceCard } from '@/features/billing';
+import { MessageButton } from '@/features/chat';
 import { useDates } from '@/i18n';
 import { useSide } from '@/session';
 import { Card, Column, QueryState, Row, Screen, Section, Text, useIsWide } from '@/ui';
@@ -17,10 +18,10 @@ import { MoneySplit } from './MoneySplit';
 import { Terms } from './Terms';
 import { TurnCard } from './TurnCard';
 
-/** A running deal shows the other side's move soon. A finished one only renews its files' addresses. */
+/** Moves arrive live, but a payout's progress does not. Otherwise this renews the files' addresses. */
 function refreshEveryMs(deal: Deal | undefined): number {
-  const isRunning = deal?.waitingOn ?? (deal?.payout && deal.payout.status !== 'sent');
-  return isRunning ? MINUTE_MS / 4 : 10 * MINUTE_MS;
+  const isPayingOut = deal?.payout && deal.payout.status !== 'sent';
+  return isPayingOut ? MINUTE_MS / 4 : 10 * MINUTE_MS;
 }
 
 function LatestDraft({ deal }: DealProps): ReactNode {
@@ -109,6 +110,11 @@ export function DealScreen(): ReactNode {
       title={deal?.campaign.title ?? t('dealTitle')}
       subtitle={deal && otherSideOf(deal)}
       back={(deal?.viewer ?? side) === 'brand' ? appPaths.brandDeals : appPaths.work}
+      actions={
+        deal && (
+          <MessageButton compact={!isWide} brandId={deal.brand.id} creatorId={deal.creator.id} />
+        )
+      }
       width="full"
       onRefresh={query.refetch}
       footer={

@@ -3,9 +3,18 @@ import ExternalLink from 'lucide-react-native/icons/external-link';
 import Link from 'lucide-react-native/icons/link';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Column, Icon, IconTile, radius, space, Text, Touchable, touchTarget } from '@/ui';
+import {
+  Column,
+  Icon,
+  IconTile,
+  radius,
+  space,
+  Text,
+  Touchable,
+  touchTarget,
+  openOutside,
+} from '@/ui';
 import { Gallery } from './Gallery';
-import { openOutside } from './openOutside';
 
 /** Leads with the site's name, so that nobody opens a stranger's link blind. */
 function LinkRow({ url }: { url: string }): ReactNode {

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { serverUrl } from '@/platform/server';
-import { Button, Column, Row, space, Text } from '@/ui';
-import { openOutside } from './openOutside';
+import { Button, Column, openOutside, Row, space, Text } from '@/ui';
 
 interface MediaFailureProps {
   message: string;

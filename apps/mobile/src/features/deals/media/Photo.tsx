@@ -1,13 +1,11 @@
 import type { Schemas } from '@seedha/api';
 import { Image } from 'expo-image';
 import Maximize from 'lucide-react-native/icons/maximize-2';
-import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { StyleSheet, View } from 'react-native';
 import { serverUrl } from '@/platform/server';
-import { Heading, Icon, IconButton, radius, Row, space, Touchable, useColors } from '@/ui';
+import { FullPhoto, Icon, radius, space, Touchable, useColors } from '@/ui';
 import { MediaFailure } from './MediaFailure';
 
 export interface MediaProps {
@@ -17,28 +15,6 @@ export interface MediaProps {
 
 // Drafts are private, so none is left on the disk for the next person who signs in.
 const fitted = { contentFit: 'contain', cachePolicy: 'memory', style: { flex: 1 } } as const;
-
-function FullPhoto({ file, label, onClose }: MediaProps & { onClose: () => void }): ReactNode {
-  const { t } = useTranslation();
-  const { background } = useColors();
-  return (
-    <Modal animationType="fade" aria-label={label} onRequestClose={onClose}>
-      <SafeAreaView style={[styles.fill, { backgroundColor: background }]}>
-        <Row justify="space-between" style={styles.header}>
-          <Heading>{label}</Heading>
-          <IconButton icon={X} label={t('close')} onPress={onClose} />
-        </Row>
-        <Image
-          source={serverUrl(file.url)}
-          placeholder={file.previewUrl && serverUrl(file.previewUrl)}
-          placeholderContentFit="contain"
-          accessibilityLabel={label}
-          {...fitted}
-        />
-      </SafeAreaView>
-    </Modal>
-  );
-}
 
 /** Shows the small copy, and fetches the original only when it is opened. */
 export function Photo({ file, label }: MediaProps): ReactNode {
@@ -75,7 +51,6 @@ export function Photo({ file, label }: MediaProps): ReactNode {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  header: { paddingLeft: space.lg, padding: space.sm },
   corner: {
     position: 'absolute',
     right: space.md,

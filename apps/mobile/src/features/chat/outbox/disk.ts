@@ -1,0 +1,58 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { Problem, Schemas } from '@seedha/api';
+
+export interface Draft {
+  text: string;
+  image: Schemas['Media'] | null;
+  deal: Schemas['DealCard'] | null;
+}
+
+export interface Unsent extends Draft {
+  id: string;
+  threadId: string;
+  queuedAt: number;
+  /** Why the server said no. It then waits for the person. */
+  refusal?: Problem;
+}
+
+/**
+ * One account's unsent messages. Each has a key of its own, so two tabs never write over each
+ * other's. Where storage is blocked or full, they still go while the app stays open.
+ */
+export class OutboxDisk {
+  private readonly prefix: string;
+
+  constructor(accountId: string) {
+    this.prefix = `outbox:${accountId}:`;
+  }
+
+  async read(): Promise<Unsent[]> {
+    const entries = await AsyncStorage.multiGet(await this.keys()).catch(() => []);
+    return entries.flatMap(([, saved]) => {
+      try {
+        return saved ? [JSON.parse(saved) as Unsent] : [];
+      } catch {
+        return [];
+      }
+    });
+  }
+
+  write(message: Unsent): Promise<void> {
+    return AsyncStorage.setItem(this.prefix + message.id, JSON.stringify(message)).catch(
+      () => undefined,
+    );
+  }
+
+  remove(id: string): Promise<void> {
+    return AsyncStorage.removeItem(this.prefix + id).catch(() => undefined);
+  }
+
+  async clear(): Promise<void> {
+    await Promise.allSettled((await this.keys()).map((key) => AsyncStorage.removeItem(key)));
+  }
+
+  private async keys(): Promise<string[]> {
+    const all = await AsyncStorage.getAllKeys().catch(() => []);
+    return all.filter((key) => key.startsWith(this.prefix));
+  }
+}

@@ -1,0 +1,2 @@
+export { refreshFor } from './refresh';
+export { useLive } from './useLive';
