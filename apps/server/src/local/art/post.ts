@@ -7,11 +7,11 @@ import { box, circle, line, moved, rasterise, shape, times, type Picture } from 
 const [WIDTH, HEIGHT, TABLE] = [400, 500, 400];
 
 const backdrops: ((wall: Palette) => string[])[] = [
-  ({ tint }) => [circle(200, 240, 168, tint)],
-  ({ tint }) => [shape('M52 400V220Q52 110 200 44Q348 110 348 220V400Z', tint)],
-  ({ tint }) => [times(5, (i) => box(20 + i * 80, 0, 40, TABLE, tint))],
-  ({ tint }) => [shape('M150 0H400V210L250 400H0V190Z', tint)],
-  ({ tint, main, accent }) => [
+  ({ tint }): string[] => [circle(200, 240, 168, tint)],
+  ({ tint }): string[] => [shape('M52 400V220Q52 110 200 44Q348 110 348 220V400Z', tint)],
+  ({ tint }): string[] => [times(5, (i) => box(20 + i * 80, 0, 40, TABLE, tint))],
+  ({ tint }): string[] => [shape('M150 0H400V210L250 400H0V190Z', tint)],
+  ({ tint, main, accent }): string[] => [
     box(0, 0, WIDTH, TABLE, tint),
     times(10, (i) => shape(`M${2 + i * 40} 26h36l-18 36Z`, [main, CREAM, accent][i % 3] ?? main)),
     line('M0 26H400', main, 2),
