@@ -1,6 +1,7 @@
 import { applicationsAndDeals } from './chapters/applications';
 import { brandsJoin } from './chapters/brands';
 import { campaignsRun } from './chapters/campaigns';
+import { chats } from './chapters/chats';
 import { creatorsJoin } from './chapters/creators';
 import { notificationsAreRead } from './chapters/notifications';
 import type { Chapter } from './story';
@@ -11,5 +12,6 @@ export const chapters: Chapter[] = [
   brandsJoin,
   campaignsRun,
   applicationsAndDeals,
+  chats,
   notificationsAreRead,
 ];

@@ -80,9 +80,9 @@ const styles = StyleSheet.create({
   withAttachment: { width: 300 },
   deal: { padding: space.md, borderRadius: radius.md },
   inset: { paddingHorizontal: space.sm },
-  line: { columnGap: space.sm, paddingVertical: 2 },
+  line: { paddingVertical: 2 },
   words: { maxWidth: '100%' },
   link: { textDecorationLine: 'underline' },
-  stamp: { marginLeft: 'auto' },
+  stamp: { marginLeft: 'auto', paddingLeft: space.sm },
   time: { fontWeight: '400' },
 });
