@@ -20,6 +20,8 @@ create table deals (
   foreign key (application_id, offer_version) references offers
 );
 create index on deals (creator_id, status);
+-- Deleting a draft campaign checks that no deal refers to it.
+create index on deals (campaign_id);
 create index on deals (brand_id, id);
 create index on deals (brand_id, stage, id);
 create index on deals (brand_id, updated_at) where status = 'submitted';
