@@ -22,6 +22,8 @@ export default defineConfig({
     baseURL: process.env.E2E_URL,
     locale: 'en-IN',
     timezoneId: 'Asia/Kolkata',
+    // Tests that need the app to open offline ask for it, with `installed` from support/offline.ts.
+    serviceWorkers: 'block',
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
     launchOptions: { executablePath: chromium, args: ['--disable-gpu', '--disable-quic'] },
