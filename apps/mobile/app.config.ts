@@ -8,6 +8,8 @@ const { product } = requireTypeScript(
 ) as typeof import('@seedha/domain');
 
 const applicationId = process.env.APP_ID ?? 'in.seedha.app';
+const projectId = process.env.EXPO_PUBLIC_EAS_PROJECT_ID;
+const indigo = '#3B2FC9';
 
 const config: ExpoConfig = {
   name: product.name,
@@ -19,9 +21,11 @@ const config: ExpoConfig = {
   ios: { bundleIdentifier: applicationId, supportsTablet: true },
   android: {
     package: applicationId,
-    adaptiveIcon: { foregroundImage: './assets/icon.png', backgroundColor: '#3B2FC9' },
+    adaptiveIcon: { foregroundImage: './assets/icon.png', backgroundColor: indigo },
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
   },
   web: { output: 'single', favicon: './assets/icon.png' },
+  extra: projectId ? { eas: { projectId } } : undefined,
   plugins: [
     'expo-router',
     'expo-localization',
@@ -29,6 +33,7 @@ const config: ExpoConfig = {
     'expo-video',
     'expo-web-browser',
     'react-native-compressor',
+    ['expo-notifications', { icon: './assets/notification.png', color: indigo }],
     [
       'expo-image-picker',
       {

@@ -10,3 +10,5 @@ export * from './requests/identity';
 export * from './requests/chat';
 export * from './requests/discovery';
 export * from './live';
+export * from './push';
+export { replyShapes } from './generated/reply-shapes';

@@ -1,28 +1,14 @@
 import { createApiClient } from '@seedha/api';
 import createQueryHooks from 'openapi-react-query';
 import { serverOrigin } from '@/platform/server';
+import { fetchFromServer } from './connection';
 import { session } from './session';
-
-const timeoutMs = 30_000;
-
-/** A weak signal can leave a request hanging; it should fail, so that Retry appears. */
-async function fetchWithTimeout(request: Request): Promise<Response> {
-  const controller = new AbortController();
-  const abort = (): void => controller.abort();
-  const timer = setTimeout(abort, timeoutMs);
-  request.signal.addEventListener('abort', abort);
-  try {
-    return await fetch(request, { signal: controller.signal });
-  } finally {
-    clearTimeout(timer);
-  }
-}
 
 /** `client.POST('/brands', { body })`. A refusal throws `ApiError`. */
 export const client = createApiClient({
   origin: serverOrigin,
   token: () => session.get()?.token,
-  fetch: fetchWithTimeout,
+  fetch: fetchFromServer,
 });
 
 /** `api.useQuery('get', '/me')`, `api.useMutation(…)` and `api.useInfiniteQuery(…, paged)`. */

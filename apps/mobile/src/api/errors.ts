@@ -11,6 +11,11 @@ export function isRefusal(error: unknown): error is ApiError {
   return error instanceof ApiError && error.problem.status < 500;
 }
 
+/** True when what was asked for no longer exists, or is no longer this account's to see. */
+export function isGone(error: unknown): boolean {
+  return isRefusal(error) && [403, 404].includes(error.problem.status);
+}
+
 /** A refusal that the app can make without asking the server. */
 export function localRefusal(code: ErrorCode, limit?: number): ApiError {
   const [status, title] = errors[code];

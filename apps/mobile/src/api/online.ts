@@ -1,11 +1,11 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
-import { watchConnection } from '@/platform/connection';
+import { watchServer } from './connection';
 
 /** Makes queries refresh when the app returns to the foreground or the network comes back. */
 export function watchAppAndNetwork(): void {
-  onlineManager.setEventListener(watchConnection);
+  onlineManager.setEventListener(watchServer);
   focusManager.setEventListener((setFocused) => {
     const subscription = AppState.addEventListener('change', (state) =>
       setFocused(state === 'active'),

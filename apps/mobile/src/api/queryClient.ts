@@ -1,6 +1,6 @@
-import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
-import { showToast } from '@/ui/Toast';
-import { describeError, errorCode, isRefusal } from './errors';
+import { MutationCache, onlineManager, QueryCache, QueryClient } from '@tanstack/react-query';
+import { hideToast, showToast } from '@/ui/Toast';
+import { describeError, errorCode, isGone, isRefusal } from './errors';
 import { session, setSession } from './session';
 
 declare module '@tanstack/react-query' {
@@ -32,11 +32,17 @@ export const queryClient: QueryClient = new QueryClient({
       networkMode,
       staleTime: 2_000,
       refetchOnReconnect: true,
-      retry: (failures, error) => failures < 1 && !isRefusal(error),
+      retry: (failures, error) => failures < 1 && !isRefusal(error) && onlineManager.isOnline(),
     },
     mutations: { networkMode },
   },
-  queryCache: new QueryCache({ onError: signOutIfRefused }),
+  queryCache: new QueryCache({
+    onError: (error, query): void => {
+      signOutIfRefused(error);
+      // What was deleted or withdrawn from this account must not live on as a saved copy.
+      if (isGone(error)) query.setState({ data: undefined });
+    },
+  }),
   mutationCache: new MutationCache({
     // Any save refreshes what is on screen and marks the rest stale. It stays pending until
     // then, so no screen shows its old state beside an idle button.
@@ -52,5 +58,8 @@ export const queryClient: QueryClient = new QueryClient({
   }),
 });
 
-// The cache belongs to one account: nothing in it outlives a sign-out.
-session.subscribe(() => queryClient.clear());
+// The cache belongs to one account, and so does a write that a toast offers to retry.
+session.subscribe(() => {
+  queryClient.clear();
+  hideToast();
+});

@@ -10,6 +10,10 @@ const preferencesSchema = z.object({
   theme: z.enum(['system', 'light', 'dark']).catch('system'),
   /** The brand last worked on, or `creator`. It counts only while the account has access. */
   workspace: z.string().nullable().catch(null),
+  /** How far asking for push has gone: the system's question, then the one pointer to Settings. */
+  pushAsking: z.enum(['not_yet', 'asked', 'done']).catch('not_yet'),
+  /** After "Not now", the offer stays away until this time. */
+  pushSnoozedUntil: z.number().catch(0),
 });
 
 export type Preferences = z.output<typeof preferencesSchema>;

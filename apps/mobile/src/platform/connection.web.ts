@@ -1,5 +1,4 @@
-/** The browser already knows when it is offline, so nothing polls the server. */
-export function watchConnection(report: (isOnline: boolean) => void): () => void {
+export function watchConnection(report: (isConnected: boolean) => void): () => void {
   const listening = new AbortController();
   const update = (): void => report(navigator.onLine);
   window.addEventListener('online', update, listening);

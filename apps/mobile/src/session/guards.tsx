@@ -8,7 +8,7 @@ import { session } from '@/api/session';
 import { useStore } from '@/lib/store';
 import { Column, QueryState, useColors } from '@/ui';
 import { MeContext, useMe, useSide } from './account';
-import { accountPaths, setupPath, sideOf } from './paths';
+import { accountPaths, isWithin, setupPath, sideOf } from './paths';
 import { landingPath, rememberLink } from './pendingLink';
 
 export function useIsSignedIn(): boolean {
@@ -54,7 +54,7 @@ function OwnSideOnly({ children }: PropsWithChildren): ReactNode {
   const side = useSide();
   const path = usePathname();
   useEffect(() => {
-    if (path !== accountPaths.instagram) rememberLink(undefined);
+    if (!isWithin(path, accountPaths.instagram)) rememberLink(null);
   }, [path]);
   return (sideOf(path) ?? side) === side ? children : <Redirect href={appPaths.home} />;
 }

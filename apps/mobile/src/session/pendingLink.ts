@@ -1,12 +1,12 @@
 import { appPaths } from '@seedha/api';
+import { createTabStore } from '@/lib/tabStore';
 
-let pending: string | undefined;
+// On the web, connecting Instagram leaves the page and loads it afresh.
+const pending = createTabStore<string>('pendingLink');
 
 /** Keeps the screen that someone asked for while they sign in and finish setting up. */
-export function rememberLink(href: string | undefined): void {
-  pending = href;
-}
+export const rememberLink = pending.set;
 
 export function landingPath(): string {
-  return pending ?? appPaths.home;
+  return pending.get() ?? appPaths.home;
 }

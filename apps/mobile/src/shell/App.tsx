@@ -4,19 +4,30 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { queryClient } from '@/api';
+import { openDiskCache } from '@/api/diskCache';
 import { watchAppAndNetwork } from '@/api/online';
 import { loadSession } from '@/api/session';
+import { useOwedSignOut } from '@/api/signOut';
 import { loadPreferences } from '@/lib/preferences';
 import { Navigator } from '@/platform/navigation';
+import { watchReleases } from '@/platform/release';
 import { Column, EmptyState, ToastHost } from '@/ui';
 import { ThemeProvider } from '@/ui/theme/ThemeProvider';
+
+/** Everything that the first screen is drawn from is on the device. */
+async function load(): Promise<void> {
+  await Promise.all([loadPreferences(), loadSession()]);
+  await openDiskCache();
+}
 
 export function App(): ReactNode {
   const [isLoaded, setIsLoaded] = useState(false);
   useEffect(() => {
     watchAppAndNetwork();
-    void Promise.all([loadPreferences(), loadSession()]).then(() => setIsLoaded(true));
+    void load().then(() => setIsLoaded(true));
+    return watchReleases();
   }, []);
+  useOwedSignOut();
 
   if (!isLoaded) return null;
   return (

@@ -1,6 +1,7 @@
 import { usePathname } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useOutboxDelivery } from '@/features/chat';
+import { usePush } from '@/features/push';
 import { useLive } from '@/live';
 import { Navigator } from '@/platform/navigation';
 import { Column, Row, ScreenChrome, useIsWide } from '@/ui';
@@ -16,6 +17,7 @@ const phoneHeader = { headerActions: <HeaderActions />, switcher: <WorkspaceSwit
 export function Shell(): ReactNode {
   useLive();
   useOutboxDelivery();
+  usePush();
   const isWide = useIsWide();
   const isAtTab = tabPaths.includes(usePathname());
   const hasTabBar = isAtTab && !isWide;

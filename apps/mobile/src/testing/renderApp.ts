@@ -3,8 +3,9 @@ import type { Schemas } from '@seedha/api';
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { Dimensions } from 'react-native';
+import { queryClient } from '@/api';
 import { setSession } from '@/api/session';
-import { hideToast } from '@/ui';
+import { sessionStore } from '@/platform/sessionStore';
 import { rememberLink } from '@/session/pendingLink';
 import { fakeServer, type Handlers } from './fakeServer';
 
@@ -16,13 +17,26 @@ interface Options {
 }
 
 /** The real app and its routes on a phone-sized screen, with only the network faked. Timers are fake. */
-export async function renderApp({ at = '/', me, server = {} }: Options = {}) {
+export async function renderApp(options: Options = {}) {
+  const { me } = options;
   const size = { width: 390, height: 844, scale: 2, fontScale: 1 };
   Dimensions.set({ window: size, screen: size });
-  hideToast();
-  rememberLink(undefined);
+  rememberLink(null);
+  await setSession(null);
+  await sessionStore.writeOwedSignOut(null);
   await AsyncStorage.clear();
   await setSession(me ? { token: 'test-token', accountId: me.account.id } : null);
+  return launch(options);
+}
+
+/** Closes the app and opens it again, with whatever it left on the device. */
+export function relaunchApp(options: Options = {}) {
+  screen.unmount();
+  queryClient.clear();
+  return launch(options);
+}
+
+async function launch({ at = '/', me, server = {} }: Options) {
   const { calls } = fakeServer({
     getConfig: () => ({ mode: 'live', sampleAccounts: [] }),
     getMe: () => me,

@@ -8,7 +8,13 @@ jest.mock('@react-native-community/netinfo', () =>
 );
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'en' }] }));
-jest.mock('expo-image', () => ({ Image: require('react-native').View }));
+jest.mock('expo-image', () => {
+  const { createElement } = require('react');
+  const Image = (props) => createElement(require('react-native').View, props);
+  return {
+    Image: Object.assign(Image, { clearMemoryCache: jest.fn(), clearDiskCache: jest.fn() }),
+  };
+});
 jest.mock('expo-web-browser', () => ({
   openAuthSessionAsync: jest.fn(),
   openBrowserAsync: jest.fn(),
@@ -58,3 +64,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 
 globalThis.WebSocket = require('./fakeSocket').FakeSocket;
 beforeEach(() => void require('./fakeSocket').sockets.splice(0));
+
+jest.mock('expo-notifications', () => require('./fakePush').notifications);
+process.env.EXPO_PUBLIC_EAS_PROJECT_ID = 'test-project';
+beforeEach(() => require('./fakePush').resetPhone());

@@ -8,6 +8,7 @@ import { usePageTitle } from '@/platform/page';
 import { IconButton } from './Button';
 import { Column, Row } from './Layout';
 import { OfflineBanner } from './OfflineBanner';
+import { ReleaseBanner } from './ReleaseBanner';
 import { Heading, Text } from './Text';
 import { contentWidth, space, useColors } from './theme';
 import { useGutter, useIsWide } from './useIsWide';
@@ -85,6 +86,7 @@ export function Screen({
         ]}
       >
         <OfflineBanner />
+        <ReleaseBanner />
         {back === undefined && chrome.switcher}
         <Row
           gap="xs"

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type DimensionValue } from 'react-native';
 import { describeError, isRefusal } from '@/api/errors';
+import { useIsOnline } from '@/api/online';
 import { Button } from './Button';
 import { Card } from './Card';
 import { IconTile, type IconType } from './Icon';
@@ -70,12 +71,13 @@ export function EmptyState({ icon, tone, title, message, action }: EmptyStatePro
 
 export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => void }): ReactNode {
   const { t } = useTranslation();
+  const isNotSaved = !useIsOnline() && !isRefusal(error);
   return (
     <EmptyState
       icon={isRefusal(error) ? SearchX : CloudOff}
       tone="muted"
-      title={t('loadFailed')}
-      message={describeError(error)}
+      title={t(isNotSaved ? 'notSaved.title' : 'loadFailed')}
+      message={isNotSaved ? t('notSaved.message') : describeError(error)}
       action={{ label: t('retry'), onPress: onRetry }}
     />
   );

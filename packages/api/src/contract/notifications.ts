@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { notificationTopics } from '../push';
 import { instant, pageOf, pageQuery, uuid } from './common';
 import { endpoints } from './endpoint';
 
@@ -6,7 +7,7 @@ const notification = z
   .object({
     id: uuid,
     kind: z.string(),
-    topic: z.enum(['account', 'application', 'deal', 'money', 'chat']),
+    topic: z.enum(notificationTopics),
     title: z.string().describe('In the account’s language.'),
     body: z.string(),
     targetPath: z.string().describe('The screen that it opens.'),

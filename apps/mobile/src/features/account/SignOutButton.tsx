@@ -3,19 +3,9 @@ import { useMutation } from '@tanstack/react-query';
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { client } from '@/api';
-import { setSession } from '@/api/session';
-import { sessionStore } from '@/platform/sessionStore';
+import { signOut } from '@/api/signOut';
 import { useMe } from '@/session';
 import { Button, ConfirmDialog, IconButton } from '@/ui';
-
-async function signOut(): Promise<void> {
-  await client.POST('/auth/sign-out').catch((error: unknown) => {
-    // A phone can forget its token offline. Only the server can remove a browser's cookie.
-    if (sessionStore.usesCookie) throw error;
-  });
-  await setSession(null);
-}
 
 export function SignOutButton({ iconOnly }: { iconOnly?: boolean }): ReactNode {
   const { t } = useTranslation('account');

@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { api } from '@/api';
 import { ReviewNotice } from '@/features/brandProfile/ReviewNotice';
+import { PushPrompt } from '@/features/push';
 import { useBrand } from '@/session';
 import { Button, QueryState, Screen, Section } from '@/ui';
 import { ActiveCampaigns } from './ActiveCampaigns';
@@ -99,6 +100,7 @@ function Dashboard({ home }: HomeProps): ReactNode {
       <ReviewNotice review={home.review} />
       <HomeLayout
         first={isStarting ? campaigns : <Tasks tasks={tasks} whenDone={t('brand.caughtUp')} />}
+        prompt={<PushPrompt />}
         figures={<BrandFigures home={home} />}
         campaigns={!isStarting && campaigns}
       />

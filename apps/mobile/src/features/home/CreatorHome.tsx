@@ -9,6 +9,7 @@ import { api } from '@/api';
 import { CampaignCard } from '@/features/campaigns';
 import { InstagramNotice } from '@/features/creatorProfile/InstagramNotice';
 import { EarningsCard } from '@/features/earnings';
+import { PushPrompt } from '@/features/push';
 import { openTab } from '@/platform/navigation';
 import { accountPaths, useCreator } from '@/session';
 import { IconTile, ListCard, ListRow, QueryState, Row, Screen, Section } from '@/ui';
@@ -122,6 +123,7 @@ export function CreatorHome(): ReactNode {
           <HomeLayout
             isNew={isNew(home)}
             first={<NextUp home={home} />}
+            prompt={<PushPrompt />}
             figures={<CreatorFigures home={home} />}
             campaigns={<Recommended home={home} />}
           />

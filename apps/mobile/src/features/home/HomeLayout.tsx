@@ -16,6 +16,8 @@ import {
 interface HomeLayoutProps {
   /** What waits on this person. */
   first: ReactNode;
+  /** A request that can wait until the urgent things have been seen. */
+  prompt?: ReactNode;
   figures: ReactNode;
   campaigns: ReactNode;
   /** A newcomer's figures are all zero, so they come last. */
@@ -23,11 +25,18 @@ interface HomeLayoutProps {
 }
 
 /** One column in order of urgency. With room to spare, the figures move to the side. */
-export function HomeLayout({ first, figures, campaigns, isNew }: HomeLayoutProps): ReactNode {
+export function HomeLayout({
+  first,
+  prompt,
+  figures,
+  campaigns,
+  isNew,
+}: HomeLayoutProps): ReactNode {
   if (!useIsRoomy()) {
     return (
       <Column gap="xl">
         {first}
+        {prompt}
         {!isNew && figures}
         {campaigns}
         {isNew && figures}
@@ -38,6 +47,7 @@ export function HomeLayout({ first, figures, campaigns, isNew }: HomeLayoutProps
     <Row gap="xl" align="flex-start">
       <Column gap="xl" grow>
         {first}
+        {prompt}
         {campaigns}
       </Column>
       <Column gap="xl" style={styles.side}>

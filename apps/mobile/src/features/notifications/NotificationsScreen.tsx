@@ -4,13 +4,14 @@ import Bell from 'lucide-react-native/icons/bell';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { api, paged } from '@/api';
-import { switchWorkspace, useMe } from '@/session';
+import { useMe, useOpenTarget } from '@/session';
 import { Button, EmptyState, itemsOf, PagedList, Screen, space } from '@/ui';
 import { NotificationRow } from './NotificationRow';
 
 export function NotificationsScreen(): ReactNode {
   const { t } = useTranslation('notifications');
-  const { creator, unreadNotifications } = useMe();
+  const { unreadNotifications } = useMe();
+  const openTarget = useOpenTarget();
   const list = api.useInfiniteQuery('get', '/notifications', {}, paged);
   // A dot that stays is not worth a toast on the screen that the person went to see.
   const read = api.useMutation('post', '/notifications/{notificationId}/read', {
@@ -21,8 +22,7 @@ export function NotificationsScreen(): ReactNode {
 
   const open = ({ id, readAt, brandId, targetPath }: Schemas['Notification']): void => {
     if (!readAt) read.mutate({ params: { path: { notificationId: id } } });
-    if (brandId ?? creator) switchWorkspace(brandId);
-    router.push(targetPath);
+    openTarget({ brandId, targetPath });
   };
 
   return (

@@ -3,8 +3,9 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { api, client, replyOf } from '@/api';
 import { errorFromBody } from '@/api/errors';
 import { authHeaders, setSession } from '@/api/session';
+import { settleOwedSignOut } from '@/api/signOut';
 import { preferences } from '@/lib/preferences';
-import { createStore } from '@/lib/store';
+import { createTabStore } from '@/lib/tabStore';
 import { serverUrl } from '@/platform/server';
 import { sessionStore } from '@/platform/sessionStore';
 
@@ -18,13 +19,15 @@ export function sentCodeOf({ phone, resendAfterSeconds }: Schemas['CodeSent']): 
 }
 
 /** The code that is on its way. It is kept out of the address, since it names a phone number. */
-export const sentCode = createStore<SentCode | null>(null);
+export const sentCode = createTabStore<SentCode>('sentCode');
 
 export async function sendCode(phone: string): Promise<void> {
   sentCode.set(sentCodeOf(await replyOf(client.POST('/auth/code', { body: { phone } }))));
 }
 
 export async function signIn(phone: string, code: string): Promise<void> {
+  // Sent any later, it would end the new session's cookie.
+  await settleOwedSignOut();
   const { language } = preferences.get();
   const session = await replyOf(
     client.POST('/auth/verify', {

@@ -26,6 +26,11 @@ export const common = {
   nextMonth: 'Next month',
   offline: 'You are offline',
   needsConnection: 'Go online to do this',
+  notSaved: {
+    title: 'Not saved on this device',
+    message: 'This will open as soon as you are back online.',
+  },
+  release: { ready: 'A new version is ready', update: 'Update' },
   openInBrowser: 'Open in the browser instead',
   noAppForLink: 'No app on this phone can open that. Choose another way.',
   linkFailed: 'Couldn’t open that link.',

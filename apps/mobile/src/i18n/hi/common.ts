@@ -28,6 +28,11 @@ export const common: Translation<typeof english> = {
   nextMonth: 'अगला महीना',
   offline: 'आप ऑफ़लाइन हैं',
   needsConnection: 'इसके लिए इंटरनेट चाहिए',
+  notSaved: {
+    title: 'यह इस डिवाइस पर सेव नहीं है',
+    message: 'इंटरनेट आते ही यह अपने आप खुल जाएगा।',
+  },
+  release: { ready: 'नया वर्ज़न आ गया है', update: 'अपडेट करें' },
   openInBrowser: 'ब्राउज़र में खोलें',
   noAppForLink: 'इस फ़ोन में इसे खोलने वाला ऐप नहीं है। कोई और तरीका चुनें।',
   linkFailed: 'यह लिंक नहीं खुला।',

@@ -11,3 +11,4 @@ export { earnings } from './earnings';
 export { errors } from './errors';
 export { home } from './home';
 export { notifications } from './notifications';
+export { push } from './push';

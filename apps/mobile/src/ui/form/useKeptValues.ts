@@ -1,28 +1,26 @@
 import { useEffect } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
-import { session } from '@/api/session';
-
-const kept = new Map<string, FieldValues>();
-session.subscribe(() => kept.clear());
+import { keepTyped, readTyped } from '@/api/typed';
 
 /** Brings back what was typed when someone returns to a form. Returns a function that forgets it. */
 export function useKeptValues<Values extends FieldValues>(
-  { reset, subscribe }: UseFormReturn<Values>,
+  { getValues, reset, subscribe }: UseFormReturn<Values>,
   name: string | undefined,
 ): () => void {
   useEffect(() => {
     if (!name) return;
-    const values = kept.get(name);
-    if (values) reset(values as Values, { keepDefaultValues: true });
+    const kept = readTyped(name) as Partial<Values> | null;
+    // An update may have added fields since.
+    if (kept) reset({ ...getValues(), ...kept }, { keepDefaultValues: true });
     return subscribe({
       formState: { values: true },
       callback: (state) => {
-        if (state.name) kept.set(name, state.values);
+        if (state.name) keepTyped(name, state.values);
       },
     });
-  }, [name, reset, subscribe]);
+  }, [name, getValues, reset, subscribe]);
 
   return () => {
-    if (name) kept.delete(name);
+    if (name) keepTyped(name, null);
   };
 }

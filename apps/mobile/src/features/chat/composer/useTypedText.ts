@@ -1,14 +1,12 @@
 import { useState } from 'react';
-import { session } from '@/api/session';
+import { keepTyped, readTyped } from '@/api/typed';
 
-const typed = new Map<string, string>();
-session.subscribe(() => typed.clear());
-
-/** What was typed in a thread is still there after a look at another screen. */
+/** What was typed in a thread is still there after a look at another screen, or a reload. */
 export function useTypedText(threadId: string): [string, (text: string) => void] {
-  const [text, setText] = useState(typed.get(threadId) ?? '');
+  const name = `chat/${threadId}`;
+  const [text, setText] = useState(() => (readTyped(name) as string | null) ?? '');
   const change = (next: string): void => {
-    typed.set(threadId, next);
+    keepTyped(name, next || null);
     setText(next);
   };
   return [text, change];

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Problem, Schemas } from '@seedha/api';
+import { accountPrefix } from '@/lib/accountStorage';
 
 export interface Draft {
   text: string;
@@ -23,7 +24,7 @@ export class OutboxDisk {
   private readonly prefix: string;
 
   constructor(accountId: string) {
-    this.prefix = `outbox:${accountId}:`;
+    this.prefix = accountPrefix('outbox', accountId);
   }
 
   async read(): Promise<Unsent[]> {
