@@ -74,7 +74,7 @@ test('a brand and a creator talk live, and see what was read', async ({ actors, 
   await expect(phone.getByRole('link', { name: 'Chats', exact: true })).toBeVisible();
 });
 
-test('messages written offline in two tabs survive a reload, and each arrives once', async ({
+test('messages written offline in two tabs each arrive once', async ({
   actors,
   openAs,
   browserErrors,

@@ -25,7 +25,13 @@ const outdatedBy: Record<Change, Path[]> = {
     ...dashboards,
     ...money,
   ],
-  deal: ['/brands/{brandId}/deals', ...dashboards, ...money, ...work],
+  deal: [
+    '/brands/{brandId}/deals',
+    '/threads/{threadId}/messages',
+    ...dashboards,
+    ...money,
+    ...work,
+  ],
   applications: [...dashboards, ...work],
   thread: ['/me', '/threads', '/threads/{threadId}/messages'],
 };

@@ -47,7 +47,7 @@ const threadRow = thread
       side: z.enum(sides),
       text: z.string().describe('Its beginning.'),
       hasImage: z.boolean(),
-      hasDeal: z.boolean(),
+      dealTitle: z.string().nullable(),
       sentAt: instant,
     }),
   })

@@ -14,13 +14,20 @@ interface MyApplicationProps {
   application: Application;
 }
 
+const fillRow = { flexGrow: 1 };
+
 function Withdraw({ campaign, application }: MyApplicationProps): ReactNode {
   const { t } = useTranslation('campaigns');
   const [isAsking, setIsAsking] = useState(false);
   const withdraw = api.useMutation('post', '/applications/{applicationId}/withdraw');
   return (
     <>
-      <Button variant="outline" label={t('withdraw.action')} onPress={() => setIsAsking(true)} />
+      <Button
+        variant="outline"
+        label={t('withdraw.action')}
+        onPress={() => setIsAsking(true)}
+        style={fillRow}
+      />
       <ConfirmDialog
         danger
         visible={isAsking}
@@ -62,7 +69,7 @@ export function MyApplication({ campaign, application }: MyApplicationProps): Re
         </Column>
       ) : null}
       <Row gap="sm" wrap>
-        <MessageButton brandId={campaign.brand.id} creatorId={creator.id} />
+        <MessageButton brandId={campaign.brand.id} creatorId={creator.id} style={fillRow} />
         {status === 'applied' && <Withdraw campaign={campaign} application={application} />}
       </Row>
     </Notice>

@@ -6,7 +6,6 @@ export const chat = {
   today: 'Today',
   yesterday: 'Yesterday',
   photo: 'Photo',
-  deal: 'Deal',
   barter: 'Barter',
   unread_one: '{{count}} unread message',
   unread_other: '{{count}} unread messages',

@@ -9,7 +9,6 @@ export const chat: Translation<typeof english> = {
   today: 'आज',
   yesterday: 'कल',
   photo: 'फ़ोटो',
-  deal: 'डील',
   barter: 'बार्टर',
   unread_one: '{{count}} नया मैसेज',
   unread_other: '{{count}} नए मैसेज',

@@ -35,7 +35,15 @@ const latestThreads = query((db, { brandId, creatorId, ...page }: PageRequest & 
     .innerJoin('messages as last', (join) =>
       join.onRef('last.threadId', '=', 'threads.id').onRef('last.seq', '=', 'threads.lastSeq'),
     )
-    .select(['last.side', 'last.text', 'last.imageId', 'last.dealId', 'last.sentAt'])
+    .select(['last.side', 'last.text', 'last.imageId', 'last.sentAt'])
+    .select((eb) =>
+      eb
+        .selectFrom('deals')
+        .innerJoin('campaigns', 'campaigns.id', 'deals.campaignId')
+        .select('title')
+        .whereRef('deals.id', '=', 'last.dealId')
+        .as('dealTitle'),
+    )
     .where((eb) => eb.and({ 'threads.brandId': brandId, 'threads.creatorId': creatorId }))
     .where('sortId', 'is not', null)
     .$call(pagedBy('sortId', page)),
@@ -116,13 +124,13 @@ export class Threads {
     return toPage(
       rows,
       page,
-      ({ side, text, imageId, dealId, sentAt, ...row }) => ({
+      ({ side, text, imageId, dealTitle, sentAt, ...row }) => ({
         ...threadOf(row, brandId ? 'brand' : 'creator'),
         lastMessage: {
           side,
           text: previewOf(text),
           hasImage: imageId !== null,
-          hasDeal: dealId !== null,
+          dealTitle,
           sentAt,
         },
       }),

@@ -36,7 +36,7 @@ function useLatest({ id, viewer, lastMessage, lastSeq, readByOtherSeq }: Thread)
   return {
     text: unsent.text,
     hasImage: unsent.image !== null,
-    hasDeal: unsent.deal !== null,
+    dealTitle: unsent.deal?.title ?? null,
     sentAt: new Date(unsent.queuedAt).toISOString(),
     mark: unsent.refusal ? 'refused' : 'sending',
   };
@@ -55,7 +55,7 @@ export function ThreadRow({ thread, isOpen, onOpen }: ThreadRowProps): ReactNode
   const dates = useDates();
   const dayName = useDayName();
   const party = otherPartyOf(thread);
-  const { text, hasImage, hasDeal, sentAt, mark } = useLatest(thread);
+  const { text, hasImage, dealTitle, sentAt, mark } = useLatest(thread);
   const isUnread = thread.unread > 0;
   return (
     <Touchable
@@ -76,7 +76,7 @@ export function ThreadRow({ thread, isOpen, onOpen }: ThreadRowProps): ReactNode
         </Row>
         <Row gap="xs">
           {mark && <MarkIcon mark={mark} />}
-          {(hasImage || hasDeal) && (
+          {(hasImage || dealTitle !== null) && (
             <Icon icon={hasImage ? ImageIcon : Handshake} size={16} tone="muted" />
           )}
           <Text
@@ -85,7 +85,7 @@ export function ThreadRow({ thread, isOpen, onOpen }: ThreadRowProps): ReactNode
             numberOfLines={1}
             style={styles.fill}
           >
-            {text || t(hasImage ? 'photo' : 'deal')}
+            {text || (hasImage ? t('photo') : dealTitle)}
           </Text>
           {isUnread && (
             <View accessible role="img" aria-label={t('unread', { count: thread.unread })}>

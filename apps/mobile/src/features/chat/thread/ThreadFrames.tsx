@@ -15,6 +15,7 @@ import {
   space,
   Text,
   useColors,
+  useIsWide,
 } from '@/ui';
 import type { Conversation } from '../conversation';
 import { otherPartyOf } from '../parties';
@@ -28,10 +29,12 @@ interface FrameProps {
 /** Who the creator is, for the brand. */
 function useSubtitle(thread: Schemas['Thread'] | undefined): string | undefined {
   const { t } = useTranslation('chat');
+  const isWide = useIsWide();
   if (thread?.viewer !== 'brand') return undefined;
   const { username, followers } = thread.creator;
   const reach = t('followers', { followers: formatCount(followers) });
-  return username ? `@${username} · ${reach}` : reach;
+  if (!username) return reach;
+  return isWide ? `@${username} · ${reach}` : `@${username}`;
 }
 
 function Body({ query }: { query: UseQueryResult<Conversation> }): ReactNode {
