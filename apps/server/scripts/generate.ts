@@ -12,6 +12,7 @@ await generate({
   camelCase: true,
   typeMapping: { int8: 'number', timestamptz: 'Date' },
   customImports: {
+    ActivityAction: '@seedha/domain',
     Category: '@seedha/domain',
     Language: '@seedha/domain',
     RecentPost: '@seedha/domain',
@@ -19,6 +20,7 @@ await generate({
   },
   overrides: {
     columns: {
+      'activity.action': 'ActivityAction',
       'brands.category': 'Category',
       'campaigns.category': 'Category',
       'creators.languages': 'Language[]',

@@ -119,7 +119,7 @@ describe('somebody else’s things', () => {
   test('look absent to a teammate who was removed', async () => {
     const manager = await joinTeam(world, theirs.brand, 'manager');
     await as(manager).getDeal({ dealId: theirs.id });
-    await leaveTeam(world, manager);
+    await leaveTeam(theirs.brand, manager);
     await expectAllAbsent(manager);
   });
 

@@ -100,7 +100,7 @@ test('callback, poll and a double tap together make one settlement and one payou
     status: 'succeeded',
     refundPaise: 0,
   });
-  expect(await noticesOf(deal.brand, 'invoice_paid')).toHaveLength(1);
+  expect(await noticesOf(deal.brand, 'invoices_paid')).toHaveLength(1);
   await expectPaidOutOnce(deal);
 });
 

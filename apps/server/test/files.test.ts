@@ -159,7 +159,7 @@ describe('a private file’s address', () => {
     const urls = [await urlFor(brand), await urlFor(viewer)];
     expect(await Promise.all(urls.map(statusOf))).toEqual([200, 200]);
     await as(brand).signOut();
-    await leaveTeam(world, viewer);
+    await leaveTeam(brand, viewer);
     expect(await Promise.all(urls.map(statusOf))).toEqual([404, 404]);
   });
 

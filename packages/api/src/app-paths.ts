@@ -7,6 +7,7 @@ export const appPaths = {
   instagramDone: '/instagram/done',
   deal: (dealId: string): string => `/deals/${dealId}`,
 
+  invitations: '/invitations',
   chats: '/chats',
   chat: (threadId: string): string => `/chats/${threadId}`,
   referrals: '/referrals',
@@ -28,6 +29,10 @@ export const appPaths = {
   shortlist: (shortlistId: string): string => `/brand/shortlists/${shortlistId}`,
   brandDeals: '/brand/deals',
   billing: '/billing',
+  transfer: (dealIds: string[]): string => `/billing/transfer?deals=${dealIds.join()}`,
+  allBrands: '/brand/all',
+  team: '/brand/team',
+  activity: '/brand/activity',
   payment: (paymentId: string): string => `/payments/${paymentId}`,
 } as const;
 

@@ -12,3 +12,5 @@ export * from './requests/discovery';
 export * from './live';
 export * from './push';
 export { replyShapes } from './generated/reply-shapes';
+export * from './requests/team';
+export * from './requests/transfers';

@@ -14,6 +14,10 @@ export function istDay(instant: Date): IstDay {
   return utcDay(instant.getTime() + IST_OFFSET_MS);
 }
 
+export function startOfDay(day: IstDay): Date {
+  return new Date(Date.parse(day) - IST_OFFSET_MS);
+}
+
 export function addDays(day: IstDay, days: number): IstDay {
   return utcDay(Date.parse(day) + days * DAY_MS);
 }

@@ -1,3 +1,4 @@
+export * from './activity';
 export * from './calendar';
 export * from './campaigns';
 export * from './creators';
@@ -19,3 +20,4 @@ export * from './product';
 export * from './money/words';
 export * from './search';
 export * from './referrals';
+export * from './money/transfers';

@@ -28,6 +28,10 @@ export const limits = {
   maxDealPaise: 5_00_00_000_00,
   brandsPerAgency: 500,
   bulkRows: 500,
+  teammates: 200,
+  waitingTransfersPerPayment: 10,
+  importBytes: 20 * MB,
+  importRows: 100_000,
   shortlistsPerBrand: 100,
   newChatsPerDay: 500,
 } as const;

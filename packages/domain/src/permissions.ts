@@ -4,6 +4,8 @@ export type UserRole = (typeof userRoles)[number];
 export const memberRoles = ['owner', 'manager', 'viewer', 'finance'] as const;
 export type MemberRole = (typeof memberRoles)[number];
 
+export const grantableRoles = ['manager', 'viewer', 'finance'] as const;
+
 export const reviewStatuses = ['pending', 'approved', 'rejected'] as const;
 export type ReviewStatus = (typeof reviewStatuses)[number];
 
@@ -17,6 +19,7 @@ const permissions = {
   viewBilling: ['owner', 'manager', 'viewer', 'finance'],
   pay: ['owner', 'manager', 'finance'],
   editBrand: ['owner'],
+  manageTeam: ['owner'],
 } satisfies Record<string, MemberRole[]>;
 
 export type BrandAction = keyof typeof permissions;

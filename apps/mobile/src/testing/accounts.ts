@@ -15,6 +15,7 @@ export const newMe: Schemas['Me'] = {
   agency: null,
   workspaces: [],
   unreadNotifications: 0,
+  invitations: [],
   unreadChats: [],
 };
 

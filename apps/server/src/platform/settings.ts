@@ -1,5 +1,12 @@
 import { resolve } from 'node:path';
-import { dealAmountInput, gstinInput, product } from '@seedha/domain';
+import {
+  accountNumberInput,
+  dealAmountInput,
+  gstinInput,
+  ifscInput,
+  upiInput,
+  product,
+} from '@seedha/domain';
 import { z } from 'zod';
 import { OperatorError } from './operator-error';
 
@@ -24,6 +31,9 @@ const schema = z.object({
   SUPPLIER_NAME: z.string().default(`${product.name} Marketplace LLP (made up)`),
   SUPPLIER_ADDRESS: z.string().default('12 Sample Road, Indiranagar, Bengaluru 560038'),
   SUPPLIER_GSTIN: gstinInput.prefault('29ZZZFT7305Q1ZT'),
+  BANK_ACCOUNT_NUMBER: accountNumberInput.prefault('000000000000'),
+  BANK_IFSC: ifscInput.prefault('ZZZZ0000001'),
+  BANK_UPI_ID: upiInput.prefault('made.up@local'),
   INVOICE_SAC: z
     .string()
     .regex(/^\d{6}$/)

@@ -23,6 +23,9 @@ export type CreatorFields = Json<ApiPaths['/me/creator']['put']>;
 export type BrandFields = Json<ApiPaths['/brands']['post']>;
 export type CampaignFields = Json<ApiPaths['/brands/{brandId}/campaigns']['post']>;
 
+export type AgencyFields = Json<ApiPaths['/me/agency']['put']>;
+export type Grants = Json<ApiPaths['/me/team']['put']>['grants'];
+
 export interface SignUp {
   phone?: string;
   language?: Language;
@@ -159,6 +162,32 @@ export class Actors {
     if (submission) return submission;
     if (!nextCursor) throw new Error('That brand is not waiting for review');
     return this.submissionOf(brandId, nextCursor);
+  }
+
+  /** Invited by the brands' owner, and accepted. A newcomer signs up as they do so. */
+  async teammate(owner: Person, grants: Grants, person?: Person): Promise<Person> {
+    const member = person ?? (await this.user('brand'));
+    await owner.api.PUT('/me/team', { body: { phone: member.phone, grants } });
+    for (const { id } of (await dataOf(member.api.GET('/me'))).invitations) {
+      await member.api.POST('/invitations/{invitationId}/accept', {
+        params: { path: { invitationId: id } },
+      });
+    }
+    return member;
+  }
+
+  /** An agency's owner, with no brands yet. */
+  async agency(details: Partial<AgencyFields> = {}): Promise<Person> {
+    const owner = await this.user('agency');
+    await owner.api.PUT('/me/agency', {
+      body: {
+        legalName: 'Backstage Media LLP',
+        address: '9 Film City Road, Mumbai 400065',
+        state: '27',
+        ...details,
+      },
+    });
+    return owner;
   }
 
   campaignFields(fields: Partial<CampaignFields> = {}): CampaignFields {

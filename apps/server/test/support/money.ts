@@ -35,20 +35,21 @@ export async function expectBooksToAgree(world) {
       'ledger',
     );
   const received = sum('amount_paise', 'receipts');
-  const settled = sum('total_paise', 'invoices join settlements on invoice_id = id');
+  const due = `total_paise - (select coalesce(sum(total_paise), 0) from credit_notes where invoice_id = invoices.id)`;
+  const paid = 'invoices join settlements on invoice_id = id';
+  const settled = sum(`greatest(${due} - tds_paise, 0)`, paid);
+  const tax = 'cgst_paise + sgst_paise + igst_paise';
   const paidOut = sum('amount_paise', `payouts where status = 'sent'`);
   const refunded = sum('amount_paise', 'refunds where sent_at is not null');
   const refundable = sum('amount_paise', 'refunds');
   const expected = {
     cash: sql`${received} - ${paidOut} - ${refunded}`,
-    receivable: sum(
-      'total_paise',
-      `invoices join deals on deals.id = deal_id where status <> 'paid'`,
-    ),
+    tds_receivable: sum(`least(tds_paise, ${due})`, paid),
+    receivable: sum(due, `invoices join deals on deals.id = deal_id where status <> 'paid'`),
     unallocated: sql`${settled} + ${refundable} - ${received}`,
     refunds_due: sql`${refunded} - ${refundable}`,
-    payouts_due: sql`${paidOut} - ${sum('amount_paise', `deals where status in ('approved', 'paid')`)}`,
-    gst_payable: sql`-${sum('cgst_paise + sgst_paise + igst_paise', 'invoices')}`,
+    payouts_due: sql`${paidOut} - ${sum('amount_paise', `deals where status in ('approved', 'paid')`)} - ${sum('amount_paise', 'payouts where referral_id is not null')}`,
+    gst_payable: sql`${sum(tax, 'credit_notes')} - ${sum(tax, 'invoices')}`,
   };
   const comparisons = Object.entries(expected).map(
     ([account, records]) =>
@@ -56,4 +57,10 @@ export async function expectBooksToAgree(world) {
   );
   const { rows } = await sql.join(comparisons, sql` union all `).execute(world.db);
   expect(rows.filter((row) => row.ledger !== row.records)).toEqual([]);
+  const {
+    rows: [held],
+  } = await sql`select ${sum('held_paise', 'payments')} + ${balance('unallocated')} as gap`.execute(
+    world.db,
+  );
+  expect(held.gap).toBe(0);
 }

@@ -1,3 +1,4 @@
+import { randomInt } from 'node:crypto';
 import { gstinCheckCharacter } from '@seedha/domain';
 
 export const UPI = { method: 'upi', upiId: 'asha.demo@oksbi', holderName: 'Asha Verma' };
@@ -16,14 +17,10 @@ export function brandFields(fields = {}) {
   return { name: 'Masala Mill', website: 'masalamill.example', category: 'food', ...fields };
 }
 
-export async function joinTeam(world, { brandId }, role, person) {
-  const member = person ?? (await world.actors.user(null));
-  const membership = { userId: member.id, brandId, role, status: 'active' };
-  await world.db.insertInto('memberships').values(membership).execute();
-  return member;
-}
+export const joinTeam = (world, owner, role, person) =>
+  world.actors.teammate(owner, [{ brandId: owner.brandId, role }], person);
 
-export function leaveTeam(world, member) {
-  const memberships = world.db.updateTable('memberships').where('userId', '=', member.id);
-  return memberships.set({ status: 'revoked' }).execute();
-}
+export const leaveTeam = (owner, { phone }) =>
+  owner.api.PUT('/me/team', { body: { phone, grants: [] } });
+
+export const newUtr = () => String(randomInt(1e11, 1e12));

@@ -1,7 +1,7 @@
-import { limits, paymentMethods, paymentStatuses, payoutStatuses } from '@seedha/domain';
+import { paymentMethods, paymentStatuses, payoutStatuses, transferStatuses } from '@seedha/domain';
 import { z } from 'zod';
-import { payoutDetailsRequest } from '../requests/billing';
-import { id } from '../requests/common';
+import { invoiceFilters, payoutDetailsRequest } from '../requests/billing';
+import { dealIds } from '../requests/transfers';
 import { returnTo } from '../requests/creators';
 import { brandCard } from './brands';
 import { fileUrl, instant, pageOf, pageQuery, paise, uuid } from './common';
@@ -25,6 +25,10 @@ export const invoice = z
     totalPaise: paise,
     issuedAt: instant,
     paidAt: instant.nullable(),
+    duePaise: paise.describe('The total less credit notes.'),
+    tdsPaise: paise.describe('The part that was settled as tax deducted.'),
+    isAwaitingConfirmation: z.boolean().describe('A transfer for it waits for an admin.'),
+    creditNotes: z.array(z.object({ id: uuid, number: z.string(), totalPaise: paise })),
   })
   .meta({ id: 'Invoice' });
 
@@ -38,6 +42,17 @@ export const payment = z
       'The part that goes back, because its deals were paid some other way.',
     ),
     dealIds: z.array(uuid),
+    tdsPaise: paise,
+    heldPaise: paise.describe('Received so far, and too little to settle anything.'),
+    transfers: z
+      .array(
+        z.object({
+          utr: z.string(),
+          status: z.enum(transferStatuses),
+          rejectReason: z.string().nullable(),
+        }),
+      )
+      .describe('Newest first.'),
   })
   .meta({ id: 'Payment' });
 
@@ -90,8 +105,11 @@ export const billingApi = endpoints({
   listInvoices: {
     method: 'get',
     path: '/brands/{brandId}/invoices',
-    summary: 'A brand’s invoices, newest first',
-    query: pageQuery.extend({ status: z.enum(['unpaid', 'paid']).optional() }),
+    summary: 'Invoices, newest first. The unpaid totals ignore the period',
+    query: pageQuery.extend({
+      status: z.enum(['unpaid', 'paid']).optional(),
+      ...invoiceFilters.shape,
+    }),
     reply: pageOf(invoice).extend({ unpaidPaise: paise, unpaidCount: z.int() }),
   },
   linkInvoicePdf: {
@@ -105,7 +123,7 @@ export const billingApi = endpoints({
     path: '/payments',
     summary:
       'Pay for deals online. Asking again, also after a refusal, gives the same payment. Its page ends at `returnUrl`',
-    body: z.object({ dealIds: z.array(id).min(1).max(limits.bulkRows), returnTo }),
+    body: z.object({ dealIds, returnTo }),
     reply: payment.extend({ checkoutUrl: z.url(), returnUrl: z.string() }),
   },
   checkPayment: {

@@ -10,6 +10,8 @@ import { identityApi } from './identity';
 import { notificationsApi } from './notifications';
 import { overviewApi } from './overview';
 import { referralsApi } from './referrals';
+import { teamApi } from './team';
+import { transfersApi } from './transfers';
 
 export { pathParameters, type Access, type Endpoint, type Endpoints } from './endpoint';
 
@@ -20,10 +22,12 @@ export const api = {
   notifications: notificationsApi,
   creators: creatorsApi,
   brands: brandsApi,
+  team: teamApi,
   discovery: discoveryApi,
   campaigns: campaignsApi,
   deals: dealsApi,
   billing: billingApi,
+  transfers: transfersApi,
   chat: chatApi,
   referrals: referralsApi,
   overview: overviewApi,

@@ -8,6 +8,7 @@ import { creatorCard, ownCreatorProfile } from './creators';
 import { endpoints } from './endpoint';
 import { media } from './files';
 import { account } from './identity';
+import { invitation } from './team';
 
 const me = z
   .object({
@@ -15,6 +16,7 @@ const me = z
     creator: ownCreatorProfile.nullable(),
     agency: agency.nullable().describe('The agency that I own.'),
     workspaces: z.array(workspace),
+    invitations: z.array(invitation),
     unreadChats: z
       .array(z.object({ brandId: uuid.nullable(), count: z.int() }))
       .describe('Threads with unread messages, by workspace; null stands for my own as a creator.'),
@@ -187,6 +189,23 @@ export const overviewApi = endpoints({
     path: '/brands/{brandId}/dashboard',
     summary: 'A brand’s home',
     reply: brandDashboard,
+  },
+  getAllBrands: {
+    method: 'get',
+    path: '/me/brands',
+    summary: 'What waits at each of my brands. What my role may not see counts as 0',
+    reply: z.object({
+      items: z.array(
+        workspace
+          .extend({
+            draftsToReview: z.int(),
+            applicantsWaiting: z.int(),
+            unpaidCount: z.int(),
+            unpaidPaise: paise,
+          })
+          .meta({ id: 'BrandAtAGlance' }),
+      ),
+    }),
   },
   getCampaign: {
     method: 'get',

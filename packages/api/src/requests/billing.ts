@@ -22,3 +22,14 @@ export const payoutDetailsRequest = z.discriminatedUnion('method', [
     ...holder,
   }),
 ]);
+
+const dayInQuery = z.iso.date().regex(/^2/).optional();
+
+export const invoiceFilters = z.object({
+  scope: z
+    .enum(['brand', 'organisation'])
+    .default('brand')
+    .describe('`organisation` adds the sister brands whose billing I may see.'),
+  from: dayInQuery,
+  to: dayInQuery.describe('Included.'),
+});

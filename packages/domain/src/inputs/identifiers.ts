@@ -16,7 +16,7 @@ export const codeInput: Input<string> = typedInput('code_invalid', (text) =>
 );
 
 const LABEL =
-  /^(?:(?:GSTIN|GST|IFSC|UTR|RRN|UPI|NEFT|IMPS|RTGS|REFERENCE|REF|TRANSACTION|TXN|NUMBER|NO|CODE|ID)\.?(?: ?:-? ?| (?:- )?))+/;
+  /^(?:(?:GSTIN|GST|TAN|PAN|IFSC|UTR|RRN|UPI|NEFT|IMPS|RTGS|REFERENCE|REF|TRANSACTION|TXN|NUMBER|NO|CODE|ID)\.?(?: ?:-? ?| (?:- )?))+/;
 
 /** A bank or tax reference without the label and spaces that came along when it was copied. */
 const bareReference = (text: string): string =>
@@ -33,6 +33,14 @@ export const ifscInput: Input<string> = typedInput('ifsc_invalid', (text) =>
 
 export const utrInput: Input<string> = typedInput('utr_invalid', (text) =>
   matching(bareReference(text), /^[A-Z0-9]{12,22}$/),
+);
+
+export const tanInput: Input<string> = typedInput('tan_invalid', (text) =>
+  matching(bareReference(text), /^[A-Z]{4}\d{5}[A-Z]$/),
+);
+
+export const panInput: Input<string> = typedInput('pan_invalid', (text) =>
+  matching(bareReference(text), /^[A-Z]{5}\d{4}[A-Z]$/),
 );
 
 export const upiInput: Input<string> = typedInput(

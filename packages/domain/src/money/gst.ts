@@ -47,9 +47,34 @@ export function stateTaxName(state: StateCode): 'SGST' | 'UTGST' {
   return territoriesWithoutLegislature.includes(state) ? 'UTGST' : 'SGST';
 }
 
+/** Tax invoices and credit notes are numbered apart. */
+export type Series = 'INV' | 'CRN';
+
 /** `INV/26-27/000001`: the 16 characters that Rule 46 allows. Past 999,999 the hyphen makes room. */
-export function invoiceNumber(issuedAt: Date, serial: number): string {
+export function invoiceNumber(issuedAt: Date, serial: number, series: Series = 'INV'): string {
   const start = financialYear(issuedAt);
   const years = [start, start + 1].map((year) => String(year).slice(2));
-  return `INV/${years.join(serial > 999_999 ? '' : '-')}/${String(serial).padStart(6, '0')}`;
+  return `${series}/${years.join(serial > 999_999 ? '' : '-')}/${String(serial).padStart(6, '0')}`;
+}
+
+/**
+ * The tax on a credit note, given what earlier notes have left of the invoice. It is whatever leaves
+ * the right tax on the remainder, so that rounding never credits more than was charged.
+ */
+export function creditedGst(
+  creditPaise: number,
+  leftPaise: number,
+  supplierState: StateCode,
+  place: StateCode,
+): Gst {
+  const before = gstOn(leftPaise, supplierState, place);
+  const after = gstOn(leftPaise - creditPaise, supplierState, place);
+  const less = (amount: keyof Gst): number => before[amount] - after[amount];
+  return {
+    cgstPaise: less('cgstPaise'),
+    sgstPaise: less('sgstPaise'),
+    igstPaise: less('igstPaise'),
+    gstPaise: less('gstPaise'),
+    totalPaise: less('totalPaise'),
+  };
 }

@@ -56,6 +56,11 @@ export const errors = {
     draft_outdated: 'A newer draft has arrived. Look at it first.',
     shortlist_limit_reached: 'You have as many shortlists as a brand can. Delete one first.',
     chat_needs_application: 'Apply to one of this brand’s campaigns first.',
+    amount_over_cap: 'This amount is too large to pay online. Use a bank transfer.',
+    utr_used: 'This UTR has already been used. Check it against your bank’s receipt.',
+    too_many_transfers:
+      'Several transfers are already waiting for these invoices. Wait until we confirm them.',
+    team_limit_reached: 'Your team is full. Remove someone first.',
     nothing_to_pay: 'This isn’t waiting for payment any more.',
     mixed_organisations: 'Pay each business’s deals separately.',
     code_required: 'Enter the code we sent to change your payout details.',
@@ -90,6 +95,9 @@ export const errors = {
     percent_invalid: 'Enter a percentage, such as 3.5.',
     name_taken: 'You already have one with this name.',
     referral_code_invalid: 'We don’t know this code. Check it, or leave it empty.',
+    tan_invalid: 'A TAN has 4 letters, 5 digits and a letter.',
+    pan_invalid: 'A PAN has 5 letters, 4 digits and a letter.',
+    own_phone: 'This is your own number.',
     file_or_link_required: 'Add a file or a link.',
   } satisfies Record<InputProblem, string>,
 } as const;

@@ -1,13 +1,16 @@
 import { Module } from '@nestjs/common';
 
+import { BrandsModule } from '../brands';
 import { DealsModule } from '../deals';
 import { FilesModule } from '../files';
 import { IdentityModule } from '../identity';
 import { NotificationsModule } from '../notifications';
+import { CreditNotes } from './invoices/credit-notes.service';
 import { InvoiceFiles } from './invoices/invoice-files.service';
 import { InvoicesController } from './invoices/invoices.controller';
 import { Invoicing } from './invoices/invoicing.service';
 import { Ledger } from './ledger.service';
+import { Bills } from './payments/bills.service';
 import { Checkout } from './payments/checkout.service';
 import { OrderWatch } from './payments/order-watch.service';
 import { PaymentsController } from './payments/payments.controller';
@@ -18,14 +21,32 @@ import { Earnings } from './payouts/earnings.service';
 import { PayoutAttempts } from './payouts/payout-attempts.service';
 import { PayoutDetails } from './payouts/payout-details.service';
 import { Payouts } from './payouts/payouts.service';
+import { Confirmations } from './transfers/confirmations.service';
+import { ManualRefunds } from './transfers/manual-refunds.service';
+import { MoneyDeskController } from './transfers/money-desk.controller';
+import { ShortPayments } from './transfers/short-payments.service';
+import { TransfersController } from './transfers/transfers.controller';
+import { Transfers } from './transfers/transfers.service';
 
 @Module({
-  imports: [IdentityModule, FilesModule, NotificationsModule, DealsModule],
-  controllers: [InvoicesController, PaymentsController, EarningsController],
+  imports: [IdentityModule, FilesModule, NotificationsModule, BrandsModule, DealsModule],
+  controllers: [
+    InvoicesController,
+    PaymentsController,
+    EarningsController,
+    TransfersController,
+    MoneyDeskController,
+  ],
   providers: [
     Ledger,
     Invoicing,
     InvoiceFiles,
+    CreditNotes,
+    Bills,
+    Transfers,
+    Confirmations,
+    ShortPayments,
+    ManualRefunds,
     Checkout,
     OrderWatch,
     Settlement,

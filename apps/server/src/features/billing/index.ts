@@ -11,3 +11,4 @@ export {
 export { paymentOfDeal } from './payments/payment-summary';
 export { Earnings } from './payouts/earnings.service';
 export { Payouts } from './payouts/payouts.service';
+export { dueOnInvoice } from './invoices/amounts';

@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { Clock, query, total, type Row, type Tx } from '../../platform';
+import { Clock, type Row, type Tx } from '../../platform';
 
 type Entry = Row<'ledger'>;
 
@@ -9,6 +9,11 @@ const movements = {
   gstCharged: ['invoice', 'receivable', 'gst_payable'],
   moneyReceived: ['receipt', 'cash', 'unallocated'],
   invoiceSettled: ['settlement', 'unallocated', 'receivable'],
+  tdsDeducted: ['tds', 'tds_receivable', 'receivable'],
+  valueCredited: ['credit_note', 'credit_notes_expense', 'receivable'],
+  gstCredited: ['credit_note', 'gst_payable', 'receivable'],
+  creditFreedCash: ['credit_note', 'receivable', 'unallocated'],
+  creditUndidTds: ['credit_note', 'receivable', 'tds_receivable'],
   refundOwed: ['refund_due', 'unallocated', 'refunds_due'],
   refundSent: ['refund', 'refunds_due', 'cash'],
   rewardGranted: ['reward', 'rewards_expense', 'payouts_due'],
@@ -20,37 +25,16 @@ const movements = {
 type Posting = Pick<Entry, 'sourceId' | 'amountPaise'> &
   Partial<Pick<Entry, 'dealId' | 'paymentId'>>;
 
-const unallocatedOf = query((db, { paymentId }: { paymentId: string }) =>
-  db
-    .selectFrom('ledger')
-    .select((eb) =>
-      total(
-        eb
-          .case()
-          .when('credit', '=', 'unallocated')
-          .then(eb.ref('amountPaise'))
-          .when('debit', '=', 'unallocated')
-          .then(eb.neg('amountPaise'))
-          .end(),
-      ).as('paise'),
-    )
-    .where('paymentId', '=', paymentId),
-);
-
 @Injectable()
 export class Ledger {
   constructor(private readonly clock: Clock) {}
 
   async post(tx: Tx, movement: keyof typeof movements, posting: Posting): Promise<void> {
+    if (posting.amountPaise === 0) return;
     const [event, debit, credit] = movements[movement];
     await tx
       .insertInto('ledger')
       .values({ event, debit, credit, ...posting, at: this.clock.now() })
       .execute();
-  }
-
-  /** What a payment has brought in that has gone to neither an invoice nor a refund. */
-  async unallocated(tx: Tx, paymentId: string): Promise<number> {
-    return (await unallocatedOf.one(tx, { paymentId })).paise;
   }
 }

@@ -17,16 +17,54 @@ const earningsPath = ({ isReward }: { isReward: boolean }): string =>
 const aboutEarnings = { topic: 'money', targetPath: earningsPath } as const;
 const aboutBilling = { topic: 'money', targetPath: (): string => appPaths.billing } as const;
 
-export const invoicePaid = defineNotice<Amount & { number: string; creator: string }>({
-  kind: 'invoice_paid',
+export const invoicesPaid = defineNotice<Amount & { number: string; count: number }>({
+  kind: 'invoices_paid',
   ...aboutBilling,
-  en: ({ amountPaise, number, creator }) => ({
+  en: ({ amountPaise, number, count }) => ({
     title: `${rupees(amountPaise)} received`,
-    body: `Invoice ${number}, for ${creator}, is paid.`,
+    body: count > 1 ? `${count} invoices are paid.` : `Invoice ${number} is paid.`,
   }),
-  hi: ({ amountPaise, number, creator }) => ({
+  hi: ({ amountPaise, number, count }) => ({
     title: `${rupees(amountPaise)} का पेमेंट मिल गया`,
-    body: `${creator} के इनवॉइस ${number} का पेमेंट हो गया।`,
+    body: count > 1 ? `${count} इनवॉइस का पेमेंट हो गया।` : `इनवॉइस ${number} का पेमेंट हो गया।`,
+  }),
+});
+
+const aboutPayment = {
+  topic: 'money',
+  targetPath: ({ paymentId }: { paymentId: string }): string => appPaths.payment(paymentId),
+} as const;
+
+export const paymentFellShort = defineNotice<Amount & { paymentId: string }>({
+  kind: 'payment_fell_short',
+  ...aboutPayment,
+  en: ({ amountPaise }) => ({
+    title: `Your payment is ${rupees(amountPaise)} short`,
+    body: 'We are holding what arrived. Send the rest to finish it.',
+  }),
+  hi: ({ amountPaise }) => ({
+    title: `आपके पेमेंट में ${rupees(amountPaise)} कम हैं`,
+    body: 'जो रकम आई है वह सुरक्षित है। बाकी भेजकर पेमेंट पूरा करें।',
+  }),
+});
+
+export const transferRejected = defineNotice<{ paymentId: string; utr: string; reason: string }>({
+  kind: 'transfer_rejected',
+  ...aboutPayment,
+  en: ({ utr, reason }) => ({ title: `We could not confirm transfer ${utr}`, body: reason }),
+  hi: ({ utr, reason }) => ({ title: `ट्रांसफ़र ${utr} कन्फ़र्म नहीं हो सका`, body: reason }),
+});
+
+export const creditNoteIssued = defineNotice<Amount & { number: string }>({
+  kind: 'credit_note_issued',
+  ...aboutBilling,
+  en: ({ amountPaise, number }) => ({
+    title: `A credit note for ${rupees(amountPaise)}`,
+    body: `It reduces invoice ${number}.`,
+  }),
+  hi: ({ amountPaise, number }) => ({
+    title: `${rupees(amountPaise)} का क्रेडिट नोट`,
+    body: `इनवॉइस ${number} की रकम इतनी कम हो गई है।`,
   }),
 });
 
@@ -35,11 +73,11 @@ export const refundStarted = defineNotice<Amount>({
   ...aboutBilling,
   en: ({ amountPaise }) => ({
     title: `${rupees(amountPaise)} is on its way back`,
-    body: 'You paid more than was owed.',
+    body: 'Refunds usually arrive within 7 working days.',
   }),
   hi: ({ amountPaise }) => ({
     title: `${rupees(amountPaise)} वापस भेजे जा रहे हैं`,
-    body: 'आपने बकाया से ज़्यादा पेमेंट किया था।',
+    body: 'रिफ़ंड आमतौर पर 7 कामकाजी दिनों में पहुँच जाता है।',
   }),
 });
 

@@ -7,11 +7,15 @@ import { Brands } from './brands.service';
 import { Organisations } from './organisations.service';
 import { ReviewQueue } from './review-queue.service';
 import { Submissions } from './submissions.service';
+import { ActivityLog } from './team/activity-log.service';
+import { Invitations } from './team/invitations.service';
+import { TeamController } from './team/team.controller';
+import { Teammates } from './team/teammates.service';
 
 @Module({
   imports: [IdentityModule, FilesModule, NotificationsModule],
-  controllers: [BrandsController],
-  providers: [Brands, Organisations, ReviewQueue, Submissions],
-  exports: [Organisations, ReviewQueue],
+  controllers: [BrandsController, TeamController],
+  providers: [ActivityLog, Invitations, Teammates, Brands, Organisations, ReviewQueue, Submissions],
+  exports: [ActivityLog, Invitations, Organisations, ReviewQueue],
 })
 export class BrandsModule {}

@@ -18,7 +18,8 @@ import { Users } from '../identity';
 import { brandCardColumns } from './brand-card';
 import { Organisations } from './organisations.service';
 import { openReviewOf, Submissions } from './submissions.service';
-import { requireBrandAccess, requireRole, roleOn, workspaceOf } from './team';
+import { requireBrandAccess, requireRole, roleOn, workspaceOf } from './access';
+import { ActivityLog } from './team/activity-log.service';
 
 type BrandInput = Call<typeof api.brands.createBrand>['body'];
 
@@ -40,6 +41,7 @@ export class Brands {
     private readonly users: Users,
     private readonly organisations: Organisations,
     private readonly submissions: Submissions,
+    private readonly activity: ActivityLog,
   ) {}
 
   async get(userId: string, brandId: string): Reply<typeof api.brands.getBrand> {
@@ -100,6 +102,12 @@ export class Brands {
       const isDirect = (await this.users.get(tx, userId)).role === 'brand';
       if (isDirect && billing) await this.organisations.save(tx, userId, 'brand', billing);
       await this.saveProfile(tx, userId, brandId, input);
+      await this.activity.record(tx, {
+        brandId,
+        userId,
+        action: 'brand_edited',
+        subject: input.name,
+      });
     });
   }
 

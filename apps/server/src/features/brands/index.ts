@@ -2,5 +2,14 @@ export { brandCardColumns, brandCardOf, type BrandCardRow } from './brand-card';
 export { BrandsModule } from './brands.module';
 export { buyerOf, Organisations, type Buyer } from './organisations.service';
 export { openReviewOf, requireApprovedBrand } from './submissions.service';
-export { requireBrandAccess, requireRole, roleOn, teamOf, workspacesOf } from './team';
+export {
+  requireBrandAccess,
+  requireRole,
+  roleOn,
+  teamOf,
+  workspaceOf,
+  workspacesOf,
+} from './access';
 export { ReviewQueue } from './review-queue.service';
+export { ActivityLog } from './team/activity-log.service';
+export { Invitations } from './team/invitations.service';

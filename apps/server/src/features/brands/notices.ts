@@ -27,3 +27,31 @@ export const brandRejected = defineNotice<{ brand: string; reason: string }>({
   en: ({ brand, reason }) => ({ title: `${brand} needs a correction`, body: reason }),
   hi: ({ brand, reason }) => ({ title: `${brand} की जानकारी में सुधार चाहिए`, body: reason }),
 });
+
+export const invited = defineNotice<{ from: string }>({
+  kind: 'invited',
+  topic: 'account',
+  targetPath: () => appPaths.invitations,
+  en: ({ from }) => ({
+    title: `${from} invited you to its team`,
+    body: 'Accept to start working together.',
+  }),
+  hi: ({ from }) => ({
+    title: `${from} ने आपको अपनी टीम में बुलाया है`,
+    body: 'साथ काम शुरू करने के लिए न्योता स्वीकार करें।',
+  }),
+});
+
+export const teammateJoined = defineNotice<{ who: string }>({
+  kind: 'teammate_joined',
+  topic: 'account',
+  targetPath: () => appPaths.team,
+  en: ({ who }) => ({
+    title: `${who} joined your team`,
+    body: 'They can now work on the brands that you chose.',
+  }),
+  hi: ({ who }) => ({
+    title: `${who} आपकी टीम से जुड़ गए`,
+    body: 'अब वे आपके चुने हुए ब्रांड पर काम कर सकते हैं।',
+  }),
+});

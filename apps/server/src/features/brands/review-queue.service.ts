@@ -17,7 +17,7 @@ import { Admins } from '../identity';
 import { Notifier } from '../notifications';
 import { brandApproved, brandChangeApproved, brandRejected } from './notices';
 import { lockBrand, showValues } from './submissions.service';
-import { teamOf } from './team';
+import { teamOf } from './access';
 
 const waiting = query((db, page: PageRequest) =>
   db

@@ -1,7 +1,8 @@
 import { Injectable } from '@nestjs/common';
+import { appPaths } from '@seedha/api';
 import { acceptBlock, type ApplicationStatus } from '@seedha/domain';
 import { AppError, Database, found, Live, query, type Row, type Tx } from '../../platform';
-import { requireRole, teamOf } from '../brands';
+import { ActivityLog, requireRole, teamOf } from '../brands';
 import { Notifier } from '../notifications';
 import { adjustCounters, lockCampaign, type LockedCampaign } from './campaign-lock';
 import { applicationRejected, termsAgreed } from './notices';
@@ -40,6 +41,7 @@ export class Applications {
     private readonly db: Database,
     private readonly notifier: Notifier,
     private readonly live: Live,
+    private readonly activity: ActivityLog,
   ) {}
 
   withdraw(creatorId: string, id: string): Promise<void> {
@@ -80,6 +82,13 @@ export class Applications {
       const application = await this.lockForBrand(tx, userId, id);
       if (!(await this.conclude(tx, application, 'rejected'))) return;
       const { campaign, creatorId } = application;
+      await this.activity.record(tx, {
+        brandId: campaign.brandId,
+        userId,
+        action: 'application_rejected',
+        subject: application.creatorName,
+        targetPath: appPaths.applicants(campaign.id),
+      });
       const facts = {
         campaignId: campaign.id,
         campaign: campaign.title,
@@ -144,6 +153,8 @@ export class Applications {
   private async lockForBrand(tx: Tx, userId: string, id: string): Promise<LockedApplication> {
     const application = await this.lock(tx, userId, id);
     requireRole(application.campaign.role, 'manageDeals');
+    // A creator may join the team after applying.
+    if (application.creatorId === userId) throw new AppError('own_brand');
     return application;
   }
 

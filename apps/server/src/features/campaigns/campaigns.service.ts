@@ -1,8 +1,15 @@
 import { Injectable } from '@nestjs/common';
+import { appPaths } from '@seedha/api';
 import type { api } from '@seedha/api/contract';
-import { publishingGaps, termsDiffer, type CampaignTerms, type IstDay } from '@seedha/domain';
+import {
+  publishingGaps,
+  termsDiffer,
+  type ActivityAction,
+  type CampaignTerms,
+  type IstDay,
+} from '@seedha/domain';
 import { AppError, Clock, Database, fieldError, newId, type Call, type Tx } from '../../platform';
-import { requireApprovedBrand, requireBrandAccess, requireRole } from '../brands';
+import { ActivityLog, requireApprovedBrand, requireBrandAccess, requireRole } from '../brands';
 import { Notifier } from '../notifications';
 import { lockCampaign, type LockedCampaign } from './campaign-lock';
 import { wordsOf } from './listings.service';
@@ -32,24 +39,29 @@ export class Campaigns {
     private readonly db: Database,
     private readonly clock: Clock,
     private readonly notifier: Notifier,
+    private readonly activity: ActivityLog,
   ) {}
 
   async create(userId: string, brandId: string, input: CampaignInput): Promise<{ id: string }> {
     await requireBrandAccess(this.db, userId, brandId, 'manageCampaigns');
     const { requestKey } = input;
     const newCampaignId = newId();
-    const { id, status } = await this.db
-      .insertInto('campaigns')
-      .values({
-        id: newCampaignId,
-        brandId,
-        requestKey,
-        ...columnsOf(input),
-        createdAt: this.clock.now(),
-      })
-      .onConflict((row) => row.columns(['brandId', 'requestKey']).doUpdateSet({ brandId }))
-      .returning(['id', 'status'])
-      .executeTakeFirstOrThrow();
+    const { id, status } = await this.db.inTransaction(async (tx) => {
+      const campaign = await tx
+        .insertInto('campaigns')
+        .values({
+          id: newCampaignId,
+          brandId,
+          requestKey,
+          ...columnsOf(input),
+          createdAt: this.clock.now(),
+        })
+        .onConflict((row) => row.columns(['brandId', 'requestKey']).doUpdateSet({ brandId }))
+        .returning(['id', 'status', 'brandId', 'title'])
+        .executeTakeFirstOrThrow();
+      if (campaign.id === newCampaignId) await this.log(tx, userId, 'campaign_created', campaign);
+      return campaign;
+    });
     // After a lost reply the form may have been corrected, and what is published must be what it now says.
     if (id !== newCampaignId && status === 'draft') await this.update(userId, id, input);
     return { id };
@@ -73,6 +85,9 @@ export class Campaigns {
         })
         .where('id', '=', campaignId)
         .execute();
+      // A draft is saved again and again, and nobody outside the team has seen it.
+      if (campaign.status === 'live')
+        await this.log(tx, userId, 'campaign_edited', { ...campaign, ...edited });
       if (!hasNewTerms) return;
 
       const userIds = await renewOffers(tx, campaignId, edited, this.clock.now());
@@ -96,12 +111,15 @@ export class Campaigns {
         .set({ status: 'live', listingId: newId(), words: wordsOf(campaign, campaign.brandName) })
         .where('id', '=', campaignId)
         .execute();
+      await this.log(tx, userId, 'campaign_published', campaign);
     });
   }
 
   close(userId: string, campaignId: string): Promise<void> {
     return this.manage(userId, campaignId, async (tx, campaign) => {
       if (campaign.status === 'draft') throw new AppError('campaign_unpublished');
+      if (campaign.status === 'closed') return;
+      await this.log(tx, userId, 'campaign_closed', campaign);
       await tx
         .updateTable('campaigns')
         .set({ status: 'closed' })
@@ -114,7 +132,18 @@ export class Campaigns {
     return this.manage(userId, campaignId, async (tx, campaign) => {
       if (campaign.status !== 'draft') throw new AppError('campaign_published');
       await tx.deleteFrom('campaigns').where('id', '=', campaignId).execute();
+      await this.log(tx, userId, 'campaign_deleted', campaign);
     });
+  }
+
+  private log(
+    tx: Tx,
+    userId: string,
+    action: ActivityAction,
+    { id, brandId, title }: Pick<LockedCampaign, 'id' | 'brandId' | 'title'>,
+  ): Promise<void> {
+    const targetPath = action === 'campaign_deleted' ? null : appPaths.applicants(id);
+    return this.activity.record(tx, { brandId, userId, action, subject: title, targetPath });
   }
 
   private manage(

@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { BrandsModule } from '../brands';
 import { CampaignsModule } from '../campaigns';
 import { FilesModule } from '../files';
 import { NotificationsModule } from '../notifications';
@@ -8,7 +9,7 @@ import { Drafts } from './drafts.service';
 import { DealLifecycle } from './lifecycle.service';
 
 @Module({
-  imports: [FilesModule, NotificationsModule, CampaignsModule],
+  imports: [FilesModule, NotificationsModule, BrandsModule, CampaignsModule],
   controllers: [DealsController],
   providers: [DealLifecycle, Deals, Drafts],
   exports: [DealLifecycle],

@@ -1,8 +1,11 @@
 import { Injectable } from '@nestjs/common';
+import { appPaths } from '@seedha/api';
 import {
   dealStage,
   statusAfter,
+  type ActivityAction,
   type BrandAction,
+  type DealStatus,
   type DealActor,
   type DealMove,
   type MemberRole,
@@ -22,7 +25,7 @@ import {
   type Tables,
   type Tx,
 } from '../../platform';
-import { requireRole, roleOn, teamOf } from '../brands';
+import { ActivityLog, requireRole, roleOn, teamOf } from '../brands';
 import type { DealFacts } from './notices';
 
 export type Deal = Row<'deals'> & { campaignTitle: string; brandName: string; creatorName: string };
@@ -32,6 +35,13 @@ export interface Mover {
   userId: string | null;
   note?: string;
 }
+
+const loggedAs: Partial<Record<DealStatus, ActivityAction>> = {
+  in_progress: 'application_accepted',
+  changes_requested: 'changes_requested',
+  approved: 'draft_approved',
+  cancelled: 'deal_cancelled',
+};
 
 export function factsOf(deal: Deal): DealFacts {
   return {
@@ -90,6 +100,7 @@ export class DealLifecycle {
   constructor(
     private readonly clock: Clock,
     private readonly live: Live,
+    private readonly activity: ActivityLog,
   ) {}
 
   async lockFor(tx: Tx, userId: string, dealId: string): Promise<{ deal: Deal; side: Side }> {
@@ -121,6 +132,17 @@ export class DealLifecycle {
       .insertInto('dealHistory')
       .values({ dealId: deal.id, status: deal.status, ...mover, at: deal.updatedAt })
       .execute();
+    const action = loggedAs[deal.status];
+    if (action && mover.actor === 'brand' && mover.userId) {
+      await this.activity.record(tx, {
+        brandId: deal.brandId,
+        userId: mover.userId,
+        action,
+        subject: deal.creatorName,
+        amountPaise: deal.amountPaise,
+        targetPath: appPaths.deal(deal.id),
+      });
+    }
     const { userIds } = await teamOf(tx, deal.brandId, 'view');
     await this.live.publish(tx, [deal.creatorId, ...userIds], { type: 'deal', dealId: deal.id });
     await this.moved.emit(tx, deal);

@@ -74,6 +74,15 @@ export class Inbox {
     return this.markReadIn(tx, userIds, { groupKey: groupKeyOf(notice, key) });
   }
 
+  /** For someone who has lost a role on these brands. With the rows go any pushes still queued. */
+  async forget(tx: Tx, userId: string, brandIds: string[]): Promise<void> {
+    await tx
+      .deleteFrom('notifications')
+      .where('userId', '=', userId)
+      .where('brandId', '=', anyOf(brandIds))
+      .execute();
+  }
+
   private async markReadIn(
     tx: Tx,
     userIds: string[],

@@ -60,7 +60,13 @@ export class Dashboards {
     const [review, drafts, unpaid, campaigns] = await Promise.all([
       openReviewOf(this.db, brandId),
       draftsToReview(this.db, brandId, ROWS_SHOWN),
-      invoicePage(this.db, { brandId, status: 'unpaid', limit: ROWS_SHOWN }),
+      invoicePage(this.db, {
+        brandId,
+        userId,
+        scope: 'brand',
+        status: 'unpaid',
+        limit: ROWS_SHOWN,
+      }),
       activeCampaigns.all(this.db, { brandId, today }),
     ]);
     return {

@@ -1,15 +1,16 @@
 import { Controller } from '@nestjs/common';
 import { api } from '@seedha/api/contract';
 import { Database, Handles, type Call, type Reply } from '../../platform';
-import { Organisations, workspacesOf } from '../brands';
+import { Invitations, Organisations, workspacesOf } from '../brands';
 import { unreadChatsOf } from '../chat';
 import { Creators } from '../creators';
 import { Users } from '../identity';
 import { Inbox } from '../notifications';
+import { brandsAtAGlance } from './all-brands';
 import { Dashboards } from './dashboards.service';
 import { PublicConfig } from './public-config';
 
-const { getConfig, getMe, getCreatorDashboard, getBrandDashboard } = api.overview;
+const { getConfig, getMe, getCreatorDashboard, getBrandDashboard, getAllBrands } = api.overview;
 
 @Controller()
 export class HomeController {
@@ -20,6 +21,7 @@ export class HomeController {
     private readonly creators: Creators,
     private readonly organisations: Organisations,
     private readonly inbox: Inbox,
+    private readonly invitations: Invitations,
     private readonly dashboards: Dashboards,
   ) {}
 
@@ -31,15 +33,22 @@ export class HomeController {
   @Handles(getMe)
   async getMe({ caller: { id } }: Call<typeof getMe>): Reply<typeof getMe> {
     const account = await this.users.get(this.db, id);
-    const [creator = null, agency = null, workspaces, unreadNotifications, unreadChats] =
-      await Promise.all([
-        account.role === 'creator' ? this.creators.find(this.db, id) : null,
-        account.role === 'agency' ? this.organisations.agencyOf(id) : null,
-        workspacesOf(this.db, id),
-        this.inbox.unreadCount(id),
-        unreadChatsOf(this.db, id),
-      ]);
-    return { account, creator, agency, workspaces, unreadNotifications, unreadChats };
+    const [
+      creator = null,
+      agency = null,
+      workspaces,
+      unreadNotifications,
+      unreadChats,
+      invitations,
+    ] = await Promise.all([
+      account.role === 'creator' ? this.creators.find(this.db, id) : null,
+      account.role === 'agency' ? this.organisations.agencyOf(id) : null,
+      workspacesOf(this.db, id),
+      this.inbox.unreadCount(id),
+      unreadChatsOf(this.db, id),
+      this.invitations.to(account.phone),
+    ]);
+    return { account, creator, agency, workspaces, unreadNotifications, unreadChats, invitations };
   }
 
   @Handles(getCreatorDashboard)
@@ -47,6 +56,11 @@ export class HomeController {
     caller,
   }: Call<typeof getCreatorDashboard>): Reply<typeof getCreatorDashboard> {
     return this.dashboards.forCreator(caller.id);
+  }
+
+  @Handles(getAllBrands)
+  async allBrands({ caller }: Call<typeof getAllBrands>): Reply<typeof getAllBrands> {
+    return { items: await brandsAtAGlance(this.db, caller.id) };
   }
 
   @Handles(getBrandDashboard)

@@ -17,7 +17,7 @@ export class InvoicesController {
   @Handles(listInvoices)
   async list({ caller, params, query }: Call<typeof listInvoices>): Reply<typeof listInvoices> {
     await requireBrandAccess(this.db, caller.id, params.brandId, 'viewBilling');
-    return invoicePage(this.db, { ...params, ...query });
+    return invoicePage(this.db, { ...params, ...query, userId: caller.id });
   }
 
   @Handles(linkInvoicePdf)

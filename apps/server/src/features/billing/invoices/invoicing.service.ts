@@ -1,8 +1,6 @@
 import { Inject, Injectable } from '@nestjs/common';
 import {
-  financialYear,
   gstOn,
-  invoiceNumber,
   isBarter,
   placeOfSupply,
   stateOfGstin,
@@ -13,6 +11,7 @@ import { Clock, newId, SETTINGS, type Db, type Settings, type Tx } from '../../.
 import { buyerOf } from '../../brands';
 import { DealLifecycle, type Deal } from '../../deals';
 import { Ledger } from '../ledger.service';
+import { takeNumber } from './numbering';
 
 @Injectable()
 export class Invoicing {
@@ -40,7 +39,7 @@ export class Invoicing {
     const buyer = await buyerOf(tx, deal.brandId);
     const place = placeOfSupply(buyer);
     const { gstPaise, ...amounts } = this.gstFor(deal.amountPaise, place);
-    const { number, issuedAt } = await this.takeNumber(tx);
+    const { number, issuedAt } = await takeNumber(tx, this.clock, 'INV');
     const id = newId();
     await tx
       .insertInto('invoices')
@@ -76,24 +75,5 @@ export class Invoicing {
       dealId: deal.id,
       amountPaise: gstPaise,
     });
-  }
-
-  /** A row and not a sequence: it stays locked until commit and rolls back, so numbers have no gaps. */
-  private async takeNumber(tx: Tx): Promise<{ number: string; issuedAt: Date }> {
-    const askedAt = this.clock.now();
-    const { lastSerial } = await tx
-      .insertInto('invoiceCounters')
-      .values({ financialYear: financialYear(askedAt), lastSerial: 1 })
-      .onConflict((row) =>
-        row
-          .column('financialYear')
-          .doUpdateSet((eb) => ({ lastSerial: eb('invoiceCounters.lastSerial', '+', 1) })),
-      )
-      .returning('lastSerial')
-      .executeTakeFirstOrThrow();
-    // Dated after the wait for the counter, so that dates follow numbers, unless the year turned meanwhile.
-    const now = this.clock.now();
-    const issuedAt = financialYear(now) === financialYear(askedAt) ? now : askedAt;
-    return { number: invoiceNumber(issuedAt, lastSerial), issuedAt };
   }
 }

@@ -67,7 +67,9 @@ export class OrderWatch {
   async consult(paymentId: string, orderId: string): Promise<OrderStatus> {
     const status = await this.gateway.getStatus(orderId);
     for (const capture of status.captures)
-      await this.db.inTransaction((tx) => this.settlement.receive(tx, paymentId, capture));
+      await this.db.inTransaction(async (tx) =>
+        this.settlement.receive(tx, await this.settlement.lock(tx, paymentId), capture),
+      );
     return status;
   }
 

@@ -1,13 +1,30 @@
 import type { Schemas } from '@seedha/api';
 import { sql, type SelectQueryBuilder } from 'kysely';
-import { query, type Db, type Tables } from '../../../platform';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import { query, total, type Db, type Tables } from '../../../platform';
 
 type Summary = Schemas['Payment'];
 
 function summaries(db: Db): SelectQueryBuilder<Tables, 'payments', Summary> {
   return db
     .selectFrom('payments')
-    .select(['id', 'status', 'method', 'amountPaise'])
+    .select(['id', 'status', 'method', 'amountPaise', 'heldPaise'])
+    .select((eb) => [
+      eb
+        .selectFrom('allocations')
+        .select((line) => total(line.ref('tdsPaise')).as('paise'))
+        .whereRef('paymentId', '=', 'payments.id')
+        .$asScalar()
+        .$notNull()
+        .as('tdsPaise'),
+      jsonArrayFrom(
+        eb
+          .selectFrom('transfers')
+          .select(['utr', 'transfers.status', 'rejectReason'])
+          .whereRef('paymentId', '=', 'payments.id')
+          .orderBy('transfers.id', 'desc'),
+      ).as('transfers'),
+    ])
     .select([
       sql<
         string[]
@@ -38,11 +55,12 @@ const latestByDeal = query((db, { dealId }: { dealId: string }) =>
         where payment_id = payments.id and deal_id = ${dealId})`,
       'desc',
     )
+    .orderBy(sql`status = 'awaiting_confirmation' or held_paise > 0`, 'desc')
     .orderBy('id', 'desc')
     .limit(1),
 );
 
-/** The one that paid the deal, or else the latest try. */
+/** The one that paid the deal, or else one with money on its way, or else the latest try. */
 export async function paymentOfDeal(db: Db, dealId: string): Promise<Summary | null> {
   return (await latestByDeal.first(db, { dealId })) ?? null;
 }

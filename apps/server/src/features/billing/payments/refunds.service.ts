@@ -1,9 +1,14 @@
 import { Injectable } from '@nestjs/common';
-import { Clock, Database, Jobs, newId, type Job, type Tx } from '../../../platform';
+import { DAY_MS, later } from '@seedha/domain';
+import { Clock, Database, Jobs, newId, type Job, type Row, type Tx } from '../../../platform';
 import { Notifier } from '../../notifications';
 import { Ledger } from '../ledger.service';
 import { refundStarted } from '../notices';
 import { PaymentGateway } from '../payment-gateway';
+import { payerOf } from './payer';
+
+/** A gateway refunds payments up to six months old. */
+const GATEWAY_REFUNDS_FOR_MS = 180 * DAY_MS;
 
 @Injectable()
 export class Refunds {
@@ -25,11 +30,8 @@ export class Refunds {
   }
 
   /** Money goes back the way that it came, newest first, and never more than a receipt brought. */
-  async owe(
-    tx: Tx,
-    { paymentId, payerId }: { paymentId: string; payerId: string },
-    owedPaise: number,
-  ): Promise<void> {
+  async owe(tx: Tx, payment: Row<'payments'>, owedPaise: number): Promise<void> {
+    const { id: paymentId, method } = payment;
     const receipts = await tx
       .selectFrom('receipts')
       .selectAll()
@@ -43,9 +45,18 @@ export class Refunds {
       leftPaise -= amountPaise;
 
       const refundId = newId();
+      const isManual =
+        method === 'upi_bank' ||
+        later(receipt.receivedAt, GATEWAY_REFUNDS_FOR_MS) < this.clock.now();
       await tx
         .insertInto('refunds')
-        .values({ id: refundId, receiptId: receipt.id, amountPaise, createdAt: this.clock.now() })
+        .values({
+          id: refundId,
+          receiptId: receipt.id,
+          amountPaise,
+          isManual,
+          createdAt: this.clock.now(),
+        })
         .execute();
       await tx
         .updateTable('receipts')
@@ -53,29 +64,36 @@ export class Refunds {
         .where('id', '=', receipt.id)
         .execute();
       await this.ledger.post(tx, 'refundOwed', { sourceId: refundId, paymentId, amountPaise });
-      await this.sending.enqueue(tx, { refundId });
+      if (!isManual) await this.sending.enqueue(tx, { refundId });
     }
-    await this.notifier.tell(tx, { userIds: [payerId] }, refundStarted, { amountPaise: owedPaise });
+    await this.notifier.tell(tx, await payerOf(tx, payment), refundStarted, {
+      amountPaise: owedPaise,
+    });
+  }
+
+  /** Answers false if it was recorded as sent already. */
+  async markSent(tx: Tx, refundId: string, utr: string | null): Promise<boolean> {
+    const sent = await tx
+      .updateTable('refunds')
+      .from('receipts')
+      .set({ sentAt: this.clock.now(), utr })
+      .whereRef('receipts.id', '=', 'refunds.receiptId')
+      .where('refunds.id', '=', refundId)
+      .where('sentAt', 'is', null)
+      .returning(['paymentId', 'refunds.amountPaise'])
+      .executeTakeFirst();
+    if (sent) await this.ledger.post(tx, 'refundSent', { sourceId: refundId, ...sent });
+    return sent !== undefined;
   }
 
   private async send(refundId: string): Promise<void> {
-    const { reference, paymentId, amountPaise } = await this.db
+    const refund = await this.db
       .selectFrom('refunds')
       .innerJoin('receipts', 'receipts.id', 'refunds.receiptId')
-      .select(['reference', 'paymentId', 'refunds.amountPaise'])
+      .select(['reference', 'refunds.amountPaise'])
       .where('refunds.id', '=', refundId)
       .executeTakeFirstOrThrow();
-    await this.gateway.refund({ key: refundId, reference, amountPaise });
-
-    await this.db.inTransaction(async (tx) => {
-      const { numUpdatedRows } = await tx
-        .updateTable('refunds')
-        .set({ sentAt: this.clock.now() })
-        .where('id', '=', refundId)
-        .where('sentAt', 'is', null)
-        .executeTakeFirst();
-      if (numUpdatedRows > 0)
-        await this.ledger.post(tx, 'refundSent', { sourceId: refundId, paymentId, amountPaise });
-    });
+    await this.gateway.refund({ key: refundId, ...refund });
+    await this.db.inTransaction((tx) => this.markSent(tx, refundId, null));
   }
 }

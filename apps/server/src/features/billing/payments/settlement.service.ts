@@ -1,20 +1,17 @@
 import { Injectable } from '@nestjs/common';
-import { statusAfter } from '@seedha/domain';
-import { anyOf, Clock, newId, type Tx } from '../../../platform';
+import { maxTds } from '@seedha/domain';
+import { Clock, found, newId, type Row, type Tx } from '../../../platform';
 import { teamOf } from '../../brands';
 import { DealLifecycle, type Deal } from '../../deals';
 import { Notifier } from '../../notifications';
 import { Ledger } from '../ledger.service';
-import { invoicePaid } from '../notices';
+import { invoicesPaid, paymentFellShort } from '../notices';
 import { Payouts } from '../payouts/payouts.service';
+import { paymentLines, sharesByBrand, type PaymentLine } from './lines';
+import { payerOf } from './payer';
 import { Refunds } from './refunds.service';
 
-interface Owing {
-  deal: Deal;
-  invoiceId: string;
-  number: string;
-  totalPaise: number;
-}
+export type LockedPayment = Row<'payments'> & { deals: Map<string, Deal> };
 
 @Injectable()
 export class Settlement {
@@ -27,15 +24,8 @@ export class Settlement {
     private readonly notifier: Notifier,
   ) {}
 
-  /**
-   * The one door through which money comes in, however we heard of it. Each reference counts once.
-   * Enough money settles every listed deal still owing, and the rest goes back. Too little settles none.
-   */
-  async receive(
-    tx: Tx,
-    paymentId: string,
-    money: { reference: string; amountPaise: number },
-  ): Promise<void> {
+  /** Its deals first, then the payment. */
+  async lock(tx: Tx, paymentId: string): Promise<LockedPayment> {
     const allocations = await tx
       .selectFrom('allocations')
       .select('dealId')
@@ -45,84 +35,76 @@ export class Settlement {
       tx,
       allocations.map((allocation) => allocation.dealId),
     );
-    const { payerId } = await tx
-      .selectFrom('payments')
-      .select('payerId')
-      .where('id', '=', paymentId)
-      .forNoKeyUpdate()
-      .executeTakeFirstOrThrow();
+    const payment = found(
+      await tx
+        .selectFrom('payments')
+        .selectAll()
+        .where('id', '=', paymentId)
+        .forNoKeyUpdate()
+        .executeTakeFirst(),
+    );
+    return { ...payment, deals: new Map(deals.map((deal) => [deal.id, deal])) };
+  }
 
+  /** The one door through which money comes in, however we heard of it. Each reference counts once. */
+  async receive(
+    tx: Tx,
+    payment: LockedPayment,
+    { reference, amountPaise }: { reference: string; amountPaise: number },
+  ): Promise<void> {
+    const paymentId = payment.id;
     const receipt = await tx
       .insertInto('receipts')
-      .values({
-        id: newId(),
-        paymentId,
-        reference: money.reference,
-        amountPaise: money.amountPaise,
-        receivedAt: this.clock.now(),
-      })
+      .values({ id: newId(), paymentId, reference, amountPaise, receivedAt: this.clock.now() })
       .onConflict((row) => row.column('reference').doNothing())
       .returning('id')
       .executeTakeFirst();
     if (!receipt) return;
-    await this.ledger.post(tx, 'moneyReceived', {
-      sourceId: receipt.id,
-      paymentId,
-      amountPaise: money.amountPaise,
-    });
-
-    const owing = await this.stillOwing(tx, deals);
-    const sparePaise = owing.reduce(
-      (left, bill) => left - bill.totalPaise,
-      await this.ledger.unallocated(tx, paymentId),
-    );
-    if (sparePaise < 0) return;
-
-    for (const bill of owing) await this.settle(tx, paymentId, bill);
-    if (sparePaise > 0) await this.refunds.owe(tx, { paymentId, payerId }, sparePaise);
-    await tx
-      .updateTable('payments')
-      .set({ status: 'succeeded' })
-      .where('id', '=', paymentId)
-      .execute();
+    await this.ledger.post(tx, 'moneyReceived', { sourceId: receipt.id, paymentId, amountPaise });
+    await this.allocate(tx, { ...payment, heldPaise: payment.heldPaise + amountPaise });
   }
 
-  private async stillOwing(tx: Tx, deals: Deal[]): Promise<Owing[]> {
-    const payable = new Map(
-      deals.filter((deal) => statusAfter(deal, 'settle', 'system')).map((deal) => [deal.id, deal]),
+  /** Enough money settles every listed deal still owing, and the rest goes back. Too little settles none. */
+  async allocate(tx: Tx, payment: LockedPayment): Promise<void> {
+    const { id: paymentId, heldPaise } = payment;
+    // A credit note may have lowered the value since the TDS was declared.
+    const owing = (await paymentLines(tx, [paymentId]))
+      .filter((line) => !line.isPaid)
+      .map((line) => ({ ...line, tdsPaise: Math.min(line.tdsPaise, maxTds(line.taxablePaise)) }));
+    const sparePaise = owing.reduce(
+      (left, line) => left - (line.duePaise - line.tdsPaise),
+      heldPaise,
     );
-    const invoices = await tx
-      .selectFrom('invoices')
-      .select(['id as invoiceId', 'dealId', 'number', 'totalPaise'])
-      .where('dealId', '=', anyOf([...payable.keys()]))
-      .execute();
-    return invoices.flatMap((invoice) => {
-      const deal = payable.get(invoice.dealId);
-      return deal ? [{ ...invoice, deal }] : [];
-    });
+    const update = tx.updateTable('payments').where('id', '=', paymentId);
+    if (sparePaise < 0) {
+      await update.set({ heldPaise }).execute();
+      await this.notifier.tell(tx, await payerOf(tx, payment), paymentFellShort, {
+        paymentId,
+        amountPaise: -sparePaise,
+      });
+      return;
+    }
+
+    for (const line of owing) await this.settle(tx, line, found(payment.deals.get(line.dealId)));
+    for (const { brandId, ...share } of sharesByBrand(owing))
+      await this.notifier.tell(tx, await teamOf(tx, brandId, 'pay'), invoicesPaid, share);
+    if (sparePaise > 0) await this.refunds.owe(tx, payment, sparePaise);
+    await update.set({ status: 'succeeded', heldPaise: 0 }).execute();
   }
 
   private async settle(
     tx: Tx,
-    paymentId: string,
-    { deal, invoiceId, number, totalPaise }: Owing,
+    { invoiceId, dealId, paymentId, duePaise, tdsPaise }: PaymentLine,
+    deal: Deal,
   ): Promise<void> {
     await tx
       .insertInto('settlements')
-      .values({ invoiceId, paymentId, settledAt: this.clock.now() })
+      .values({ invoiceId, paymentId, tdsPaise, settledAt: this.clock.now() })
       .execute();
-    await this.ledger.post(tx, 'invoiceSettled', {
-      sourceId: invoiceId,
-      dealId: deal.id,
-      paymentId,
-      amountPaise: totalPaise,
-    });
+    const posting = { sourceId: invoiceId, dealId, paymentId };
+    await this.ledger.post(tx, 'invoiceSettled', { ...posting, amountPaise: duePaise - tdsPaise });
+    await this.ledger.post(tx, 'tdsDeducted', { ...posting, amountPaise: tdsPaise });
     await this.lifecycle.move(tx, deal, 'settle', { actor: 'system', userId: null });
     await this.payouts.oweForDeal(tx, deal);
-    await this.notifier.tell(tx, await teamOf(tx, deal.brandId, 'pay'), invoicePaid, {
-      number,
-      amountPaise: totalPaise,
-      creator: deal.creatorName,
-    });
   }
 }

@@ -2,7 +2,7 @@ export const brands = /* sql */ `
 create type organisation_type as enum ('brand', 'agency');
 create type review_status as enum ('pending', 'approved', 'rejected');
 create type member_role as enum ('owner', 'manager', 'viewer', 'finance');
-create type membership_status as enum ('invited', 'active', 'revoked');
+create type membership_status as enum ('active', 'revoked');
 
 create table organisations (
   id uuid primary key,
@@ -53,4 +53,28 @@ create table memberships (
   primary key (user_id, brand_id)
 );
 create index on memberships (brand_id);
+
+-- By phone, since the person may not have signed up yet. Accepting turns these into memberships.
+create table invitations (
+  id uuid primary key,
+  phone text not null,
+  brand_id uuid not null references brands,
+  role member_role not null check (role <> 'owner'),
+  unique (phone, brand_id)
+);
+create index on invitations (brand_id);
+
+create table activity (
+  brand_id uuid not null references brands,
+  id uuid not null,
+  user_id uuid not null references users,
+  action text not null,
+  subject text not null,
+  role member_role,
+  amount_paise bigint,
+  target_path text,
+  at timestamptz not null,
+  primary key (brand_id, id)
+);
+create trigger append_only before update or delete on activity execute function refuse_change();
 `;

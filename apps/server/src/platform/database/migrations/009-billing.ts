@@ -1,7 +1,9 @@
 export const billing = /* sql */ `
 create table invoice_counters (
-  financial_year integer primary key,
-  last_serial integer not null
+  series text not null default 'INV',
+  financial_year integer not null,
+  last_serial integer not null,
+  primary key (series, financial_year)
 );
 
 create table invoices (
@@ -30,7 +32,25 @@ create table invoices (
   issued_at timestamptz not null
 );
 create index on invoices (brand_id, id);
+create index on invoices (organisation_id, id);
 create trigger append_only before update or delete on invoices execute function refuse_change();
+
+create table credit_notes (
+  id uuid primary key,
+  number text not null unique check (length(number) <= 16),
+  invoice_id uuid not null references invoices,
+  request_key uuid,
+  reason text not null,
+  subtotal_paise bigint not null check (subtotal_paise > 0),
+  cgst_paise bigint not null,
+  sgst_paise bigint not null,
+  igst_paise bigint not null,
+  total_paise bigint not null
+    check (total_paise = subtotal_paise + cgst_paise + sgst_paise + igst_paise),
+  issued_at timestamptz not null,
+  unique (invoice_id, request_key)
+);
+create trigger append_only before update or delete on credit_notes execute function refuse_change();
 
 create type payment_method as enum ('online', 'upi_bank');
 create type payment_status as enum ('pending', 'awaiting_confirmation', 'succeeded', 'failed');
@@ -42,19 +62,40 @@ create table payments (
   method payment_method not null,
   status payment_status not null,
   amount_paise bigint not null check (amount_paise > 0),
-  -- A digest of the deals that it covers, by which a second tap finds the first one's payment.
+  -- A digest of the deals and amounts that it covers, by which a second tap finds the first one's payment.
   deals_digest text not null,
   order_id text unique,
   -- How many tries at the gateway had been refused when the payer last set out to pay.
   refusals_before integer not null default 0,
+  -- The payer's, if it deducted tax.
+  tan text,
+  -- What has come in and is too little to settle anything: its balance in the unallocated account.
+  held_paise bigint not null default 0 check (held_paise >= 0),
   created_at timestamptz not null
 );
-create unique index on payments (deals_digest) where method = 'online' and status <> 'succeeded';
+create unique index on payments (deals_digest, method) where status <> 'succeeded';
+create index on payments (id) where held_paise > 0;
+create index on payments (organisation_id, id) where tan is not null;
+
+create type transfer_status as enum ('waiting', 'confirmed', 'rejected');
+
+create table transfers (
+  id uuid primary key,
+  payment_id uuid not null references payments,
+  utr text not null,
+  status transfer_status not null default 'waiting',
+  reject_reason text check ((status = 'rejected') = (reject_reason is not null)),
+  submitted_at timestamptz not null
+);
+create unique index on transfers (utr) where status <> 'rejected';
+create index on transfers (payment_id);
+create index on transfers (id) where status = 'waiting';
 
 create table allocations (
   payment_id uuid not null references payments,
   deal_id uuid not null references deals,
   amount_paise bigint not null check (amount_paise > 0),
+  tds_paise bigint not null default 0 check (tds_paise >= 0),
   primary key (payment_id, deal_id)
 );
 create index on allocations (deal_id, payment_id);
@@ -73,6 +114,7 @@ create index on receipts (payment_id);
 create table settlements (
   invoice_id uuid primary key references invoices,
   payment_id uuid not null references payments,
+  tds_paise bigint not null default 0,
   settled_at timestamptz not null
 );
 create index on settlements (payment_id);
@@ -82,9 +124,13 @@ create table refunds (
   id uuid primary key,
   receipt_id uuid not null references receipts,
   amount_paise bigint not null check (amount_paise > 0),
+  -- The gateway cannot make it, so an admin sends it from the bank and records the UTR.
+  is_manual boolean not null default false,
+  utr text unique,
   created_at timestamptz not null,
   sent_at timestamptz
 );
+create index on refunds (id) where is_manual and sent_at is null;
 
 create type payout_status as enum ('queued', 'sent', 'failed');
 create type attempt_status as enum ('live', 'sent', 'failed');

@@ -1,10 +1,10 @@
 export const ledger = /* sql */ `
 create type ledger_event as enum
   ('invoice', 'receipt', 'settlement', 'refund_due', 'refund', 'payout', 'payout_reversal',
-   'reward');
+   'reward', 'tds', 'credit_note');
 create type ledger_account as enum
   ('cash', 'receivable', 'unallocated', 'refunds_due', 'payouts_due', 'gst_payable',
-   'rewards_expense');
+   'rewards_expense', 'tds_receivable', 'credit_notes_expense');
 
 -- A row moves an amount between two accounts, so the ledger cannot be out of balance.
 create table ledger (
@@ -17,7 +17,7 @@ create table ledger (
   deal_id uuid references deals,
   payment_id uuid references payments,
   at timestamptz not null,
-  unique (source_id, event, credit)
+  unique (source_id, event, debit, credit)
 );
 create index on ledger (payment_id) where payment_id is not null;
 create trigger append_only before update or delete or truncate on ledger

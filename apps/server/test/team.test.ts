@@ -1,0 +1,277 @@
+import { randomUUID } from 'node:crypto';
+import sharp from 'sharp';
+import { expect, test, vi } from 'vitest';
+import { PaymentGateway } from '../src/features/billing';
+import { PushSender } from '../src/features/notifications';
+import { randomPhone } from '../src/sample/actors';
+import { upload } from '../src/sample/person';
+import { as, noticesOf } from './support/calls';
+import { gstinIn, joinTeam, leaveTeam, UPI } from './support/people';
+import { useServer } from './support/server';
+import { listen } from './support/socket';
+
+const world = useServer();
+
+async function agencyWith(names, details) {
+  const owner = await world.actors.agency(details);
+  const brands = [];
+  for (const name of names) brands.push(await world.actors.brand({ owner, name }));
+  return { owner, brands };
+}
+
+test('an invitation waits for a number that has not signed up, and grants nothing until accepted', async () => {
+  const {
+    owner,
+    brands: [a],
+  } = await agencyWith(['A', 'B']);
+  const phone = randomPhone();
+  await as(owner).saveTeammate({ phone, grants: [{ brandId: a.brandId, role: 'viewer' }] });
+  const member = await world.actors.user(null, { phone });
+  const { invitations, workspaces } = await as(member).getMe();
+  expect([invitations, workspaces]).toMatchObject([
+    [{ from: 'Backstage Media LLP', brands: [{ name: 'A', role: 'viewer' }] }],
+    [],
+  ]);
+  await expect(as(member).getBrandDashboard({ brandId: a.brandId })).toBeRefused('not_found');
+
+  const invitationId = invitations[0].id;
+  await expect(as(member).acceptInvitation({ invitationId })).toBeRefused('setup_incomplete');
+  await expect(as(await world.actors.user('brand')).acceptInvitation({ invitationId })).toBeRefused(
+    'not_found',
+  );
+  await as(member).chooseRole({ role: 'brand', consent: true, adult: true });
+  await as(member).acceptInvitation({ invitationId });
+  expect(await as(member).getMe()).toMatchObject({
+    invitations: [],
+    workspaces: [{ name: 'A', role: 'viewer' }],
+  });
+  expect((await as(owner).getTeam()).items).toMatchObject([
+    { phone, grants: [{ status: 'active' }] },
+  ]);
+});
+
+test('only an owner grants roles, only on their own brands, and a withdrawn invitation is dead', async () => {
+  const [brand, other, person] = [
+    await world.actors.brand(),
+    await world.actors.brand(),
+    await world.actors.creator(),
+  ];
+  const grants = [{ brandId: brand.brandId, role: 'manager' }];
+  await expect(as(other).saveTeammate({ phone: person.phone, grants })).toBeRefused('not_found');
+  await expect(
+    as(await joinTeam(world, brand, 'manager')).saveTeammate({ phone: person.phone, grants }),
+  ).toBeRefused('role_forbidden');
+  await expect(as(brand).saveTeammate({ phone: brand.phone, grants: [] })).toBeRefused(
+    'invalid_input',
+  );
+
+  await as(brand).saveTeammate({ phone: person.phone, grants });
+  const [{ id: invitationId }] = (await as(person).getMe()).invitations;
+  await leaveTeam(brand, person);
+  await expect(as(person).acceptInvitation({ invitationId })).toBeRefused('not_found');
+});
+
+test('finance sees billing and pays, and nothing else', async () => {
+  const { id: dealId, brand, campaignId } = await world.actors.deal('approved');
+  const { brandId } = brand;
+  const accountant = await joinTeam(world, brand, 'finance');
+  const finance = as(accountant);
+  const refused = {
+    getDeal: { dealId },
+    listApplicants: { campaignId },
+    getBrandDashboard: { brandId },
+    searchCreators: { brandId },
+    listThreads: { brandId },
+    listActivity: { brandId },
+  };
+  for (const [operation, args] of Object.entries(refused))
+    await expect(finance[operation](args), operation).toBeRefused('role_forbidden');
+
+  expect(await finance.listInvoices({ brandId })).toMatchObject({ unpaidPaise: 11_800_00 });
+  await world.actors.pay(accountant, [dealId]);
+  expect((await as(brand).getDeal({ dealId })).status).toBe('paid');
+});
+
+test('members see only their own brands in the bill and the overview', async () => {
+  const {
+    owner,
+    brands: [a, b, c],
+  } = await agencyWith(['A', 'B', 'C']);
+  for (const brand of [a, b, c]) await world.actors.deal('approved', { brand });
+  await world.actors.deal('submitted', { brand: a });
+  await world.actors.deal('submitted', { brand: b });
+  const member = await world.actors.teammate(owner, [
+    { brandId: a.brandId, role: 'viewer' },
+    { brandId: b.brandId, role: 'finance' },
+  ]);
+
+  const billed = async (person, query) =>
+    (
+      await as(person).listInvoices({ brandId: a.brandId, scope: 'organisation', ...query })
+    ).items.map((invoice) => invoice.brandName);
+  const today = world.clock.today();
+  expect(await billed(owner, { from: today, to: today })).toEqual(['C', 'B', 'A']);
+  expect(await billed(owner, { to: '2020-01-01' })).toEqual([]);
+  for (const status of [undefined, 'unpaid'])
+    expect(await billed(member, { status })).toEqual(['B', 'A']);
+  expect((await as(member).getAllBrands()).items).toMatchObject([
+    { name: 'A', draftsToReview: 1, unpaidPaise: 11_800_00 },
+    { name: 'B', draftsToReview: 0, unpaidPaise: 11_800_00 },
+  ]);
+});
+
+test('revoking takes effect at once: on requests, an open socket, the bell and pushes still queued', async () => {
+  const brand = await world.actors.brand();
+  const campaignId = await world.actors.campaign(brand);
+  const member = await joinTeam(world, brand, 'manager');
+  const applyOnce = async () => world.actors.apply(await world.actors.creator(), campaignId);
+  await applyOnce();
+  await world.jobsDone();
+  await applyOnce();
+
+  const [ofMember, ofOwner] = [await listen(member), await listen(brand)];
+  const pushes = vi.spyOn(world.get(PushSender), 'send');
+  await leaveTeam(brand, member);
+  await applyOnce();
+  await world.skipJobDelays();
+  await expect.poll(() => pushes.mock.calls.map(([userId]) => userId)).toEqual([brand.id]);
+  await expect.poll(() => ofOwner.events).toContainEqual({ type: 'applications', campaignId });
+
+  expect(ofMember.events.filter(({ type }) => type !== 'ping')).toEqual([
+    { type: 'sync' },
+    { type: 'sync' },
+  ]);
+  expect(await noticesOf(member, 'application_received')).toEqual([]);
+  await expect(as(member).listApplicants({ campaignId })).toBeRefused('not_found');
+});
+
+test('the activity log says who did what', async () => {
+  const owner = await world.actors.brand();
+  const manager = { ...(await joinTeam(world, owner, 'manager')), brandId: owner.brandId };
+  await world.actors.deal('paid', { brand: manager });
+  await leaveTeam(owner, manager);
+  const { items } = await as(owner).listActivity({ brandId: owner.brandId });
+  expect(
+    items
+      .reverse()
+      .map(({ by, action }) => [by.phone === owner.phone ? 'owner' : 'manager', action]),
+  ).toEqual([
+    ['owner', 'member_invited'],
+    ...[
+      'member_joined',
+      'campaign_created',
+      'campaign_published',
+      'application_accepted',
+      'draft_approved',
+      'payment_started',
+    ].map((action) => ['manager', action]),
+    ['owner', 'member_revoked'],
+  ]);
+});
+
+test('a creator who joins the team cannot accept their own application', async () => {
+  const [brand, creator] = [await world.actors.brand(), await world.actors.creator()];
+  const applicationId = await world.actors.apply(creator, await world.actors.campaign(brand));
+  await joinTeam(world, brand, 'manager', creator);
+  await expect(world.actors.accept(creator, applicationId)).toBeRefused('own_brand');
+});
+
+test('through an agency’s whole deal, nothing that the creator receives leads to the agency', async () => {
+  const gstin = gstinIn('27');
+  const {
+    owner,
+    brands: [brand],
+  } = await agencyWith(['Front Brand'], {
+    legalName: 'Hidden Hand LLP',
+    address: 'Secret Street',
+    gstin,
+  });
+  const manager = await joinTeam(world, brand, 'manager');
+  await as(owner).updateAccount({ name: 'Owner Oberoi' });
+  await as(manager).updateAccount({ name: 'Manager Mehra' });
+  const creator = await world.actors.creator();
+  const socket = await listen(creator);
+  const pushes = vi.spyOn(world.get(PushSender), 'send');
+  const payouts = vi.spyOn(world.get(PaymentGateway), 'sendPayout');
+  const [her, team] = [as(creator), as(manager)];
+  const replies = [];
+
+  const campaignId = await world.actors.campaign({ ...manager, brandId: brand.brandId });
+  const applicationId = await world.actors.apply(creator, campaignId);
+  await team.updateCampaign({ campaignId, ...world.actors.campaignFields({ budget: '12000' }) });
+  await her.agreeToOffer({ applicationId, version: 2 });
+  const dealId = await world.actors.accept(manager, applicationId, 2);
+  const { id: threadId } = await her.openThread({ brandId: brand.brandId, creatorId: creator.id });
+  const picture = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'teal' } })
+    .withExif({ IFD0: { Artist: 'Hidden Hand LLP' } })
+    .jpeg()
+    .toBuffer();
+  await team.sendMessage({
+    threadId,
+    id: randomUUID(),
+    text: 'The brief',
+    imageId: (await upload(manager, 'chat', picture)).id,
+  });
+
+  async function lookAtEverything() {
+    const args = { campaignId, dealId, threadId };
+    for (const read of [
+      'getMe',
+      'getFeed',
+      'getCreatorDashboard',
+      'listThreads',
+      'listNotifications',
+      'getEarnings',
+      'getReferrals',
+    ])
+      replies.push(await her[read]());
+    for (const read of ['getCampaign', 'getDeal', 'listMessages'])
+      replies.push(await her[read](args));
+    for (const tab of ['applied', 'accepted', 'submitted', 'paid'])
+      replies.push(await her.listWork({ tab }));
+  }
+  const steps = [
+    () => her.submitDraft({ dealId, links: ['drive.example/1'] }),
+    () => team.requestChanges({ dealId, version: 1, comment: 'Brighter' }),
+    () => her.submitDraft({ dealId, links: ['drive.example/2'] }),
+    () => team.approveDraft({ dealId, version: 2 }),
+    () => her.savePayoutDetails(UPI),
+    () => world.actors.pay(owner, [dealId]),
+    () => expect.poll(async () => (await her.getDeal({ dealId })).payout?.status).toBe('sent'),
+    () => world.jobsDone(),
+  ];
+  for (const step of steps) {
+    await step();
+    await lookAtEverything();
+  }
+
+  const image = await fetch(world.url + (await her.listMessages({ threadId })).items[0].image.url);
+  const file = [[...image.headers], Buffer.from(await image.arrayBuffer()).toString('latin1')];
+  const received = JSON.stringify([
+    replies,
+    socket.events,
+    pushes.mock.calls.filter(([userId]) => userId === creator.id),
+    payouts.mock.calls,
+    file,
+  ]);
+  const organisation = await world.db
+    .selectFrom('organisations')
+    .select('id')
+    .where('ownerId', '=', owner.id)
+    .executeTakeFirstOrThrow();
+  expect(received).toContain('Front Brand');
+  for (const secret of [
+    'Hidden Hand',
+    'Secret Street',
+    gstin,
+    organisation.id,
+    'Oberoi',
+    'Mehra',
+    owner.id,
+    manager.id,
+    owner.phone,
+    manager.phone,
+  ]) {
+    expect(received.includes(secret), secret).toBe(false);
+  }
+});
