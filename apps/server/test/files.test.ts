@@ -158,8 +158,8 @@ describe('a private file’s address', () => {
     const viewer = await joinTeam(world, brand, 'viewer');
     const urls = [await urlFor(brand), await urlFor(viewer)];
     expect(await Promise.all(urls.map(statusOf))).toEqual([200, 200]);
-    await as(brand).signOut();
     await leaveTeam(brand, viewer);
+    await as(brand).signOut();
     expect(await Promise.all(urls.map(statusOf))).toEqual([404, 404]);
   });
 

@@ -67,7 +67,8 @@ const steps = {
 const pick = fc.integer({ min: 1, max: 2 ** DEALS - 1 });
 const stories = fc.record({
   state: fc.constantFrom('29', '27'),
-  amounts: fc.array(fc.integer({ min: 1_00, max: 5_00_00_000_00 }), {
+  // Together they must fit the cap on one online payment.
+  amounts: fc.array(fc.integer({ min: 1_00, max: 1_00_000_00 }), {
     minLength: DEALS,
     maxLength: DEALS,
   }),
