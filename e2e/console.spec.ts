@@ -1,31 +1,21 @@
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
-import { SAMPLE_ADMIN_PHONE } from '../apps/server/src/sample/accounts';
-import { Actors, type BrandPerson } from '../apps/server/src/sample/actors';
-import { startProduct } from '../scripts/support/product';
+import type { BrandPerson } from '../apps/server/src/sample/actors';
 import { expectAccessible } from './support/accessibility';
+import { test as alone } from './support/own-server';
 import { dataOf, expect, laptop, phone, readCode, test as shared, upload } from './support/test';
 
 const GSTIN = '27AAPFU0939F1ZV';
 
-/** These tests need the whole queue to themselves, so they get a server without sample data. */
-const test = shared.extend<object, { ownActors: Actors }>({
-  ownActors: [
-    async ({ browserName: _ }, use) => {
-      const product = await startProduct({ args: ['--empty'], admins: [SAMPLE_ADMIN_PHONE] });
-      await use(new Actors({ origin: product.url }));
-      await product.stop();
-    },
-    { scope: 'worker', timeout: 180_000 },
-  ],
-  baseURL: ({ ownActors }, use) => use(ownActors.site.origin),
-  actors: async ({ ownActors }, use) => {
-    await use(ownActors);
-    const { api } = await ownActors.admin();
+/** Each test leaves the queue empty for the next. */
+const test = alone.extend({
+  actors: async ({ actors }, use) => {
+    await use(actors);
+    const { api } = await actors.admin();
     const left = await dataOf(
       api.GET('/admin/brand-submissions', { params: { query: { limit: 100 } } }),
     );
-    for (const { brandId } of left.items) await ownActors.review(brandId);
+    for (const { brandId } of left.items) await actors.review(brandId);
   },
 });
 
@@ -97,7 +87,7 @@ test('Approving a brand opens the next, until the queue is empty', async ({
 }) => {
   const first = await actors.brand({ review: 'pending', name: 'Kesar Kitchen', gstin: GSTIN });
   await actors.brand({ review: 'pending', name: 'चाय चौपाल' });
-  const page = await openConsole();
+  const page = await openConsole({ section: 'brands' });
 
   const detail = page.getByRole('article', { name: 'Kesar Kitchen' });
   await expect(detail).toContainText(GSTIN);
@@ -118,7 +108,7 @@ test('Rejecting takes a reason, which the brand and the next reviewer see', asyn
 }) => {
   const reason = 'The website does not open.';
   const brand = await actors.brand({ review: 'pending' });
-  const page = await openConsole();
+  const page = await openConsole({ section: 'brands' });
   const dialog = page.getByRole('dialog');
 
   await button(page, 'Reject').click();
@@ -146,7 +136,7 @@ test('A change shows only what differs from the approved values', async ({
   const picture = sharp({ create: { width: 256, height: 256, channels: 3, background: 'teal' } });
   const logo = await upload(brand, 'logo', await picture.png().toBuffer());
   await edit(brand, { name: 'Masala Works', logoId: logo.id });
-  const page = await openConsole();
+  const page = await openConsole({ section: 'brands' });
 
   const changes = page.getByRole('region', { name: 'What changed' });
   await expect(changes.getByRole('group')).toHaveText([
@@ -165,7 +155,7 @@ test('A brand that a colleague has just rejected is not approved', async ({
   openConsole,
 }) => {
   const brand = await actors.brand({ review: 'pending' });
-  const page = await openConsole();
+  const page = await openConsole({ section: 'brands' });
   await expect(rows(page)).toHaveCount(1);
 
   await actors.review(brand.brandId, 'The logo belongs to another company.');
@@ -178,7 +168,7 @@ test('A brand that a colleague has just rejected is not approved', async ({
 test('A long queue comes in pages, oldest first', async ({ actors, openConsole }) => {
   const names = Array.from({ length: 22 }, (_, index) => `Brand ${index + 101}`);
   for (const name of names) await actors.brand({ review: 'pending', name });
-  const page = await openConsole();
+  const page = await openConsole({ section: 'brands' });
 
   await expect(page.getByText('20+ waiting')).toBeVisible();
   await button(page, 'Show more').click();
@@ -193,7 +183,7 @@ test('A failed load or decision says so and can be retried', async ({
 }) => {
   browserErrors.allow(/net::ERR_(FAILED|INTERNET_DISCONNECTED)/);
   await actors.brand({ review: 'pending' });
-  const page = await openConsole();
+  const page = await openConsole({ section: 'brands' });
   const dialog = page.getByRole('dialog');
 
   await page.route('**/brand-submissions*', (route) => route.abort());
@@ -218,7 +208,7 @@ test('An ended session leads back to sign-in and decides nothing', async ({
   openConsole,
 }) => {
   const brand = await actors.brand({ review: 'pending' });
-  const page = await openConsole();
+  const page = await openConsole({ section: 'brands' });
   await expect(rows(page)).toHaveCount(1);
 
   await page.context().clearCookies();
@@ -232,7 +222,7 @@ test('On a phone, in Hindi and in the dark, list and detail take turns', async (
   openConsole,
 }) => {
   await actors.brand({ review: 'pending', gstin: GSTIN });
-  const page = await openConsole({ ...phone, colorScheme: 'dark' });
+  const page = await openConsole({ ...phone, section: 'brands', colorScheme: 'dark' });
 
   await button(page, 'हिन्दी').click();
   await rows(page).getByRole('link').click();

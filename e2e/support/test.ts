@@ -28,7 +28,7 @@ interface Fixtures {
   /** The app at `path`, in a browser where this person is already signed in. */
   openAs: (person: Person, path?: string, options?: BrowserContextOptions) => Promise<Page>;
   /** The reviewers' console, signed in, on a laptop unless `options` say otherwise. */
-  openConsole: (options?: BrowserContextOptions) => Promise<Page>;
+  openConsole: (options?: BrowserContextOptions & { section?: string }) => Promise<Page>;
 }
 
 export const test = base.extend<Fixtures>({
@@ -68,10 +68,10 @@ export const test = base.extend<Fixtures>({
   },
 
   openConsole: async ({ newPage, actors }, use): Promise<void> => {
-    await use(async (options) => {
+    await use(async ({ section, ...options } = {}) => {
       const storageState = adminState(await actors.admin());
       const page = await newPage({ ...laptop, storageState, ...options });
-      await page.goto('/admin');
+      await page.goto(section ? `/admin/#/${section}` : '/admin');
       return page;
     });
   },

@@ -1,8 +1,8 @@
 import { Group, Text } from '@mantine/core';
-import { MINUTE_MS } from '@seedha/domain';
 import type { ReactNode } from 'react';
 import { api } from '../api/client';
 import { useTimeAgo, useWords } from '../i18n';
+import { paging } from '../queue/paging';
 import { Queue } from '../queue/Queue';
 import { BrandLogo, KindBadge, type Submission } from './parts';
 import { SubmissionDetail } from './SubmissionDetail';
@@ -29,16 +29,7 @@ function SubmissionRow({ submission }: { submission: Submission }): ReactNode {
 
 export function BrandQueue({ queueId }: { queueId: string }): ReactNode {
   const words = useWords();
-  const query = api.useInfiniteQuery(
-    'get',
-    '/admin/brand-submissions',
-    {},
-    {
-      initialPageParam: null,
-      getNextPageParam: (page): string | null => page.nextCursor,
-      refetchInterval: MINUTE_MS,
-    },
-  );
+  const query = api.useInfiniteQuery('get', '/admin/brand-submissions', {}, paging);
 
   return (
     <Queue

@@ -1,11 +1,10 @@
 import { Button, Text } from '@mantine/core';
 import { type ReactNode, useState } from 'react';
-import { api, isRefusal } from '../api/client';
+import { api } from '../api/client';
 import { useWords } from '../i18n';
-import { describeError } from '../i18n/problems';
+import { useAnnouncing } from '../queue/announcing';
 import { ConfirmDialog, ReasonDialog } from '../queue/dialogs';
 import { ActionBar } from '../queue/QueueDetail';
-import { toast } from '../ui/toast';
 import type { Submission } from './parts';
 
 export interface DecisionProps {
@@ -13,30 +12,13 @@ export interface DecisionProps {
   onDecided: () => Promise<void>;
 }
 
-interface Outcomes {
-  onSuccess: () => Promise<void>;
-  onError: (error: unknown) => Promise<void>;
-}
-
 export function Decision({ submission, onDecided }: DecisionProps): ReactNode {
-  const words = useWords();
-  const { brands } = words;
+  const { brands } = useWords();
   const { name } = submission.submitted;
   const [asking, setAsking] = useState<'approve' | 'reject'>();
   const params = { path: { submissionId: submission.id } };
 
-  const announcing = (done: string): Outcomes => ({
-    async onSuccess(): Promise<void> {
-      toast(done, 'money');
-      await onDecided();
-    },
-    // Any other failure stays in the dialog, where it can be retried.
-    async onError(error): Promise<void> {
-      if (!isRefusal(error, 'already_decided')) return;
-      toast(describeError(error, words), 'attention');
-      await onDecided();
-    },
-  });
+  const announcing = useAnnouncing(onDecided);
   const approve = api.useMutation(
     'post',
     '/admin/brand-submissions/{submissionId}/approve',

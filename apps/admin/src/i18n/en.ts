@@ -1,5 +1,6 @@
 import type { ErrorCode } from '@seedha/api';
 import { type Category, type InputProblem, product } from '@seedha/domain';
+import { moneyEn } from './money';
 
 export const en = {
   product: product.name as string,
@@ -10,6 +11,7 @@ export const en = {
   shell: {
     menu: 'Menu',
     queues: 'Queues',
+    groups: { review: 'Review', money: 'Money', records: 'Records' },
     signedInAs: 'Signed in as',
     signOut: 'Sign out',
     useDark: 'Use dark colours',
@@ -77,6 +79,7 @@ export const en = {
     rejectHint: 'The brand reads this. Say what to fix before it resubmits.',
     rejectedToast: (name: string): string => `Rejected ${name}`,
   },
+  money: moneyEn,
   categories: {
     fashion: 'Fashion',
     food: 'Food',
@@ -94,11 +97,15 @@ export const en = {
   } satisfies Record<Category, string>,
   fields: {
     tooLong: (limit: number): string => `Use at most ${limit} characters.`,
+    atMost: (amount: string): string => `Enter at most ${amount}.`,
     problems: {
       required: 'Fill this in.',
       invalid: 'Check this and try again.',
       phone_invalid: 'Enter a 10-digit Indian mobile number.',
       code_invalid: 'Enter the 6 digits of the code.',
+      rupees_invalid: 'Enter an amount in rupees, such as 11,800.',
+      tan_invalid: 'A TAN has 4 letters, 5 digits and a letter.',
+      utr_invalid: 'A UTR has 12 to 22 letters and digits.',
     } satisfies Partial<Record<InputProblem, string>>,
   },
   errors: {
@@ -112,6 +119,8 @@ export const en = {
       code_wrong: 'That code is wrong.',
       code_expired: 'That code has expired or was already used. Ask for a new one.',
       code_tries_spent: 'Too many wrong codes. Ask for a new one in 10 minutes.',
+      invalid_input: 'Something has changed meanwhile. Reload and look again.',
+      utr_used: 'This UTR has already been used.',
       already_decided: 'Someone else decided this, or it was replaced. Nothing was changed.',
     } satisfies Partial<Record<ErrorCode, string>>,
   },

@@ -1,5 +1,6 @@
 import { product } from '@seedha/domain';
 import type { Words } from './en';
+import { moneyHi } from './money';
 
 /** Model-written. */
 export const hi: Words = {
@@ -11,6 +12,7 @@ export const hi: Words = {
   shell: {
     menu: 'मेन्यू',
     queues: 'कतारें',
+    groups: { review: 'रिव्यू', money: 'पैसा', records: 'रिकॉर्ड' },
     signedInAs: 'इस नंबर से साइन इन हैं',
     signOut: 'साइन आउट',
     useDark: 'गहरे रंग इस्तेमाल करें',
@@ -78,6 +80,7 @@ export const hi: Words = {
     rejectHint: 'ब्रांड इसे पढ़ेगा। बताएँ कि दोबारा भेजने से पहले क्या ठीक करना है।',
     rejectedToast: (name): string => `${name} को नामंज़ूर किया`,
   },
+  money: moneyHi,
   categories: {
     fashion: 'फ़ैशन',
     food: 'फ़ूड',
@@ -95,11 +98,15 @@ export const hi: Words = {
   },
   fields: {
     tooLong: (limit): string => `ज़्यादा से ज़्यादा ${limit} अक्षर लिखें।`,
+    atMost: (amount): string => `ज़्यादा से ज़्यादा ${amount} लिखें।`,
     problems: {
       required: 'इसे भरें।',
       invalid: 'इसे जाँचकर फिर कोशिश करें।',
       phone_invalid: '10 अंकों का भारतीय मोबाइल नंबर लिखें।',
       code_invalid: 'कोड के 6 अंक लिखें।',
+      rupees_invalid: 'रक़म रुपयों में लिखें, जैसे 11,800।',
+      tan_invalid: 'TAN में 4 अक्षर, 5 अंक और फिर 1 अक्षर होता है।',
+      utr_invalid: 'UTR में 12 से 22 अक्षर और अंक होते हैं।',
     },
   },
   errors: {
@@ -113,6 +120,8 @@ export const hi: Words = {
       code_wrong: 'कोड ग़लत है।',
       code_expired: 'यह कोड पुराना है या इस्तेमाल हो चुका है। नया कोड मँगाएँ।',
       code_tries_spent: 'कई बार ग़लत कोड डाला गया। 10 मिनट बाद नया कोड मँगाएँ।',
+      invalid_input: 'इस बीच कुछ बदल गया है। पेज दोबारा लोड करके देखें।',
+      utr_used: 'यह UTR पहले इस्तेमाल हो चुका है।',
       already_decided: 'इस पर किसी और ने फ़ैसला कर दिया, या इसे बदल दिया गया। कुछ नहीं बदला।',
     },
   },

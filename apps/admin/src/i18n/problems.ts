@@ -1,6 +1,12 @@
 import type { FormErrors } from '@mantine/form';
 import { ApiError, type ErrorCode } from '@seedha/api';
-import { describeIssue, type FieldProblem, type InputProblem } from '@seedha/domain';
+import {
+  describeIssue,
+  type FieldProblem,
+  formatRupees,
+  type InputProblem,
+  rupeesInput,
+} from '@seedha/domain';
 import type { Words } from './en';
 
 type Issue = Parameters<typeof describeIssue>[0];
@@ -22,6 +28,18 @@ export function validateWith(schema: RequestSchema, words: Words): (values: unkn
     const problems = issues.map(describeIssue);
     return Object.fromEntries(problems.map((each) => [each.field, describeField(each, words)]));
   };
+}
+
+/** The same for one field's input, such as `tanInput`. */
+export function problemWith(input: RequestSchema, typed: string, words: Words): string | null {
+  const issue = input.safeParse(typed, { reportInput: true }).error?.issues[0];
+  return issue ? describeField(describeIssue(issue), words) : null;
+}
+
+export function amountProblem(typed: string, limitPaise: number, words: Words): string | null {
+  return (rupeesInput.safeParse(typed).data ?? 0) > limitPaise
+    ? words.fields.atMost(formatRupees(limitPaise))
+    : problemWith(rupeesInput, typed, words);
 }
 
 export function describeError(error: unknown, { errors }: Words): string {

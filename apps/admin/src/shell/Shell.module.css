@@ -1,5 +1,10 @@
+.navigation {
+  gap: 12px;
+  overflow-y: auto;
+}
+
 .link {
-  min-height: 48px;
+  min-height: 44px;
   border-radius: var(--mantine-radius-md);
   font-weight: 600;
 }

@@ -1,12 +1,12 @@
-import { AppShell, Burger, Group, NavLink, Text } from '@mantine/core';
+import { AppShell, Burger, Group, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import type { ReactNode } from 'react';
 import { useWords } from '../i18n';
-import { Icon } from '../ui/Icon';
 import { Preferences } from '../ui/Preferences';
 import { Wordmark } from '../ui/Wordmark';
 import { Account } from './Account';
-import { addressOf, useAddress } from './address';
+import { useAddress } from './address';
+import { Navigation } from './Navigation';
 import { sections } from './sections';
 import classes from './Shell.module.css';
 
@@ -51,21 +51,7 @@ export function Shell({ adminPhone }: { adminPhone: string }): ReactNode {
         className={classes.navigation}
         mod={{ open: isMenuOpen }}
       >
-        <AppShell.Section grow>
-          {sections.map((section) => (
-            <NavLink
-              key={section.id}
-              className={classes.link}
-              href={addressOf(section.id)}
-              label={section.title(words)}
-              leftSection={<Icon name={section.icon} />}
-              color="primary"
-              variant="light"
-              aria-current={section === current ? 'page' : undefined}
-              onClick={menu.close}
-            />
-          ))}
-        </AppShell.Section>
+        <Navigation current={current} onChoose={menu.close} />
         <Account phone={adminPhone} />
       </AppShell.Navbar>
 

@@ -3,10 +3,17 @@ import type { ReactNode } from 'react';
 const outlines = {
   alert: 'M12 3 2 20h20L12 3Zm0 7v4m0 3v.01',
   back: 'M20 12H4m6-6-6 6 6 6',
+  bank: 'M3 9l9-5 9 5H3Zm2.5 3v5m4.3-5v5m4.4-5v5m4.3-5v5M3 20h18',
   brand: 'M4 4h8l9 9-8 8-9-9V4Zm4.5 4.5v.01',
   check: 'm5 13 4.5 4.5L19 7',
+  copy: 'M9 9h11v11H9V9Zm6-4V4H4v11h1',
   external: 'M14 4h6v6m0-6-9 9m7 1v6H4V6h6',
+  half: 'M3 12a9 9 0 1 0 18 0 9 9 0 0 0-18 0Zm9-9v9h9',
+  home: 'M4 10.5 12 4l8 6.5V20h-5v-6H9v6H4v-9.5Z',
+  log: 'M9 6h11M9 12h11M9 18h11M4.5 6v.01m0 6v.01m0 6v.01',
   moon: 'M20 14.5A8.5 8.5 0 1 1 9.5 4 7.5 7.5 0 0 0 20 14.5Z',
+  refund: 'M4 9h10.5a5.5 5.5 0 0 1 0 11H8M9 4 4 9l5 5',
+  search: 'M4 10.5a6.5 6.5 0 1 0 13 0 6.5 6.5 0 0 0-13 0Zm11.5 5L20 20',
   signOut: 'M10 4H4v16h6m0-8h11m-4-4 4 4-4 4',
   sun: 'M8 12a4 4 0 1 0 8 0 4 4 0 0 0-8 0Zm4-10v2m0 16v2M2 12h2m16 0h2M5 5l1.5 1.5m11 11L19 19M5 19l1.5-1.5m11-11L19 5',
 };

@@ -27,6 +27,29 @@ export function tdsAt(percent: number, taxablePaise: number): number {
   return Math.min(Math.round((taxablePaise * percent) / 10_000) * 100, maxTds(taxablePaise));
 }
 
+interface OwedLine {
+  isPaid: boolean;
+  taxablePaise: number;
+  duePaise: number;
+  tdsPaise: number;
+}
+
+/** The lines still owing, and what is left of the money after them. Below zero, it falls short. */
+export function allocation<Line extends OwedLine>(
+  lines: readonly Line[],
+  heldPaise: number,
+): { owing: Line[]; sparePaise: number } {
+  // A credit note may have lowered the value since the TDS was declared.
+  const owing = lines
+    .filter((line) => !line.isPaid)
+    .map((line) => ({ ...line, tdsPaise: Math.min(line.tdsPaise, maxTds(line.taxablePaise)) }));
+  const sparePaise = owing.reduce(
+    (left, line) => left - (line.duePaise - line.tdsPaise),
+    heldPaise,
+  );
+  return { owing, sparePaise };
+}
+
 /** What a UPI app opens, and what its QR code holds. */
 export function upiLink(payment: {
   upiId: string;

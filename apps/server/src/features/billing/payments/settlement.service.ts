@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { maxTds } from '@seedha/domain';
+import { allocation } from '@seedha/domain';
 import { Clock, found, newId, type Row, type Tx } from '../../../platform';
 import { teamOf } from '../../brands';
 import { DealLifecycle, type Deal } from '../../deals';
@@ -33,7 +33,7 @@ export class Settlement {
       .execute();
     const deals = await this.lifecycle.lockAll(
       tx,
-      allocations.map((allocation) => allocation.dealId),
+      allocations.map(({ dealId }) => dealId),
     );
     const payment = found(
       await tx
@@ -67,14 +67,7 @@ export class Settlement {
   /** Enough money settles every listed deal still owing, and the rest goes back. Too little settles none. */
   async allocate(tx: Tx, payment: LockedPayment): Promise<void> {
     const { id: paymentId, heldPaise } = payment;
-    // A credit note may have lowered the value since the TDS was declared.
-    const owing = (await paymentLines(tx, [paymentId]))
-      .filter((line) => !line.isPaid)
-      .map((line) => ({ ...line, tdsPaise: Math.min(line.tdsPaise, maxTds(line.taxablePaise)) }));
-    const sparePaise = owing.reduce(
-      (left, line) => left - (line.duePaise - line.tdsPaise),
-      heldPaise,
-    );
+    const { owing, sparePaise } = allocation(await paymentLines(tx, [paymentId]), heldPaise);
     const update = tx.updateTable('payments').where('id', '=', paymentId);
     if (sparePaise < 0) {
       await update.set({ heldPaise }).execute();

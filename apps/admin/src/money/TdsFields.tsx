@@ -1,0 +1,57 @@
+import { Button, Group, Text, TextInput } from '@mantine/core';
+import type { UseFormReturnType } from '@mantine/form';
+import { formatRupees, maxTds, tdsAt } from '@seedha/domain';
+import type { ReactNode } from 'react';
+import { useWords } from '../i18n';
+import { RupeesField } from '../ui/RupeesField';
+import type { Owed } from './InvoiceLines';
+import { type ReceiptValues, typedRupees } from './tds';
+
+const USUAL_PERCENTS = [1, 2, 10];
+
+interface TdsFieldsProps {
+  form: UseFormReturnType<ReceiptValues>;
+  owed: Owed;
+}
+
+export function TdsFields({ form, owed: { lines } }: TdsFieldsProps): ReactNode {
+  const { tds } = useWords().money;
+
+  function fillAt(percent: number): void {
+    lines.forEach((line, index) => {
+      form.setFieldValue(`amounts.${index}`, typedRupees(tdsAt(percent, line.taxablePaise)));
+    });
+  }
+
+  return (
+    <>
+      <TextInput
+        label={tds.tan}
+        autoCapitalize="characters"
+        autoComplete="off"
+        {...form.getInputProps('tan')}
+      />
+      <Group role="group" aria-label={tds.fillAt} gap="xs">
+        <Text size="sm" c="dimmed">
+          {tds.fillAt}
+        </Text>
+        {USUAL_PERCENTS.map((percent) => (
+          <Button key={percent} variant="light" px="sm" onClick={() => fillAt(percent)}>
+            {percent}%
+          </Button>
+        ))}
+      </Group>
+      {lines.map(
+        (line, index) =>
+          !line.isPaid && (
+            <RupeesField
+              key={line.invoiceId}
+              label={tds.on(line.number)}
+              placeholder={tds.atMost(formatRupees(maxTds(line.taxablePaise)))}
+              {...form.getInputProps(`amounts.${index}`)}
+            />
+          ),
+      )}
+    </>
+  );
+}
