@@ -28,7 +28,9 @@ export class OutboxDisk {
   }
 
   async read(): Promise<Unsent[]> {
-    const entries = await AsyncStorage.multiGet(await this.keys()).catch(() => []);
+    const entries = await AsyncStorage.getAllKeys()
+      .then((keys) => AsyncStorage.multiGet(keys.filter((key) => key.startsWith(this.prefix))))
+      .catch(() => []);
     return entries.flatMap(([, saved]) => {
       try {
         return saved ? [JSON.parse(saved) as Unsent] : [];
@@ -46,14 +48,5 @@ export class OutboxDisk {
 
   remove(id: string): Promise<void> {
     return AsyncStorage.removeItem(this.prefix + id).catch(() => undefined);
-  }
-
-  async clear(): Promise<void> {
-    await Promise.allSettled((await this.keys()).map((key) => AsyncStorage.removeItem(key)));
-  }
-
-  private async keys(): Promise<string[]> {
-    const all = await AsyncStorage.getAllKeys().catch(() => []);
-    return all.filter((key) => key.startsWith(this.prefix));
   }
 }

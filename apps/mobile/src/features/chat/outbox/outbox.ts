@@ -53,11 +53,11 @@ export class Outbox {
     return this.sending;
   }
 
-  discard(): Promise<void> {
+  /** Stops for good. Signing out clears the disk, with the rest of the account's keys. */
+  discard(): void {
     this.isDiscarded = true;
     clearTimeout(this.retryTimer);
     this.unsent.set([]);
-    return this.disk.clear();
   }
 
   private async queue(message: Unsent): Promise<void> {

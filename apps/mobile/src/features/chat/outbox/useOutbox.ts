@@ -12,7 +12,7 @@ session.subscribe(() => {
   for (const [accountId, outbox] of outboxes) {
     if (accountId === session.get()?.accountId) continue;
     outboxes.delete(accountId);
-    void outbox.discard();
+    outbox.discard();
   }
 });
 
