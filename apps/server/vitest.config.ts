@@ -12,6 +12,8 @@ export default defineConfig({
     setupFiles: 'test/support/matchers.ts',
     // Far from India, so that a day taken from the machine's zone shows up as a failure.
     env: { TZ: 'America/Los_Angeles' },
+    // Each file has its own server and database, so loading the modules afresh would only cost time.
+    isolate: false,
     testTimeout: 60_000,
     hookTimeout: 120_000,
     expect: { poll: { timeout: 20_000 } },

@@ -9,7 +9,7 @@ export {
   type Tx,
 } from './database/database';
 export { pagedBy, toPage, type Page, type PageRequest } from './database/paging';
-export { anyOf, query, rowCount, total } from './database/query';
+export { anyOf, opaque, query, rowCount, total } from './database/query';
 export { OpenTo, type Caller } from './http/access';
 export { Handles, parseIds, parseInput, type Call, type Reply, type ReplyOf } from './http/handles';
 export { toProblem } from './http/problem.filter';
@@ -23,6 +23,6 @@ export { SETTINGS, type Settings } from './settings';
 export { Signal } from './signal';
 export { Storage, UPLOAD_LIFETIME_MS } from './storage/storage';
 export { Live } from './live';
-export { matchesPrefixes, wordVector, prefixQuery } from './database/words';
+export { wordVector, prefixQuery } from './database/words';
 export { readRankedCursor, rankedCursor, rowsToRead } from './database/paging';
 export { sendProblem } from './http/problem.filter';

@@ -26,6 +26,6 @@ export const replyShapes = {
   '/me/work': 'a8ee383c',
   '/notifications': '380d8970',
   '/shortlists/{shortlistId}': 'e63e5958',
-  '/threads': '317bf7ed',
+  '/threads': '6f73a0d5',
   '/threads/{threadId}/messages': 'fd504d12',
 };

@@ -1,7 +1,7 @@
 import type { CampaignType, Category, IstDay, Language } from '@seedha/domain';
-import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { MAX, NIL } from 'uuid';
-import { matchesPrefixes } from '../../platform';
+import { opaque } from '../../platform';
 
 export interface Ranking {
   today: IstDay;
@@ -18,42 +18,66 @@ export interface Ranking {
   rows: number;
 }
 
+type Sql = RawBuilder<unknown>;
+type Ranked = RawBuilder<{ id: string; rank: number }>;
+
 export const FROM_THE_TOP = { afterRank: 0, afterListingId: MAX };
 
-/** A campaign takes the first rank whose condition it meets. */
-function ranks({ myCategories, myCity, myLanguages, myFollowers }: Ranking): RawBuilder<SqlBool>[] {
-  const eligible = sql`slots_taken < slots and min_followers <= ${myFollowers}`;
-  const category = sql`category = any(${myCategories})`;
-  const language = sql`(language = 'any' or language::text = any(${myLanguages}))`;
+/** A search ranks this many of its newest matches, so that a word in every brief costs no more than a rare one. */
+const MATCHES_RANKED = 500;
+
+/** Best first. Every campaign meets exactly one. */
+function ranks({ myCategories, myCity, myLanguages, myFollowers, category }: Ranking): Sql[] {
+  const eligible = sql`(slots_taken < slots and min_followers <= ${opaque(myFollowers, 'int')})`;
+  // Under a category filter this is true of all or of none, and Postgres skips the empty ranks unread.
+  const mine = sql`(${category === undefined ? sql`category` : opaque(category, 'text')} = any(${opaque(myCategories, 'text[]')}::text[]))`;
+  const language = sql`(language = 'any' or language::text = any(${opaque(myLanguages, 'text[]')}::text[]))`;
+  const here = sql`${language} and city = ${opaque(myCity, 'text')}`;
+  const anywhere = sql`${language} and city is null`;
+  const further = sql`(${here} or ${anywhere}) is not true`;
   return [
-    sql`${eligible} and ${language} and ${category} and city = ${myCity}`,
-    sql`${eligible} and ${language} and ${category} and city is null`,
-    sql`${eligible} and ${language} and city = ${myCity}`,
-    sql`${eligible} and ${category}`,
-    sql`${eligible} and ${language} and city is null`,
-    sql`${eligible}`,
-    sql`true`,
+    sql`${eligible} and ${mine} and ${here}`,
+    sql`${eligible} and ${mine} and ${anywhere}`,
+    sql`${eligible} and not ${mine} and ${here}`,
+    sql`${eligible} and ${mine} and ${further}`,
+    sql`${eligible} and not ${mine} and ${anywhere}`,
+    sql`${eligible} and not ${mine} and ${further}`,
+    sql`not ${eligible}`,
   ];
 }
 
-/**
- * The ids of one page. Scoring every live campaign would slow as they grow, so each rank is read
- * newest first from an index, and the later ranks are not read at all once the page is full.
- */
-export function rankedCampaigns(ranking: Ranking): RawBuilder<{ id: string; rank: number }> {
-  const { today, category, type, words, afterRank, afterListingId, rows } = ranking;
-  const wanted = sql`status = 'live' and not is_lapsed and deadline >= ${today}
-    and ${category === undefined ? sql`true` : sql`category = ${category}`}
-    and ${type === undefined ? sql`true` : sql`type = ${type}`}
-    and ${matchesPrefixes('words', words)}`;
+function listed({ today, category, type }: Ranking): Sql {
+  return sql`status = 'live' and not is_lapsed and deadline >= ${opaque(today, 'date')}
+    and ${category === undefined ? sql`true` : sql`category = ${opaque(category, 'text')}`}
+    and ${type === undefined ? sql`true` : sql`type = ${opaque(type, 'campaign_type')}`}`;
+}
 
-  const conditions = ranks(ranking);
-  const branches = conditions.map((condition, rank) => {
-    const better = conditions.slice(0, rank).map((earlier) => sql`(${earlier}) is not true`);
-    const before = sql`case sign(${rank} - ${afterRank}::float8) when 1 then ${MAX}::uuid when 0 then ${afterListingId}::uuid else ${NIL}::uuid end`;
+/** Scoring every campaign would slow as they grow. So each rank is read newest first, and later ones not at all once the page is full. */
+function browse(ranking: Ranking): Ranked {
+  const { afterRank, afterListingId, rows } = ranking;
+  const branches = ranks(ranking).map((condition, rank) => {
+    const before = sql`(select case sign(${rank} - ${afterRank}::float8) when 1 then ${MAX}::uuid when 0 then ${afterListingId}::uuid else ${NIL}::uuid end)`;
     return sql`(select id, ${rank} as rank from campaigns
-      where ${sql.join([wanted, condition, ...better], sql` and `)} and listing_id < ${before}
+      where ${listed(ranking)} and ${condition} and listing_id < ${before}
       order by listing_id desc limit ${rows})`;
   });
   return sql`(${sql.join(branches, sql` union all `)} limit ${rows})`;
+}
+
+/** The planner sees the words, since how common they are decides the best index. */
+function search(ranking: Ranking): Ranked {
+  const { words, afterRank, afterListingId, rows } = ranking;
+  const cases = ranks(ranking).map((condition, rank) => sql`when ${condition} then ${rank}`);
+  return sql`(select id, rank from (
+      select id, listing_id, case ${sql.join(cases, sql` `)} end as rank from campaigns
+      where ${listed(ranking)} and words @@ ${words}::tsquery
+      order by listing_id desc limit ${MATCHES_RANKED}
+    ) as matches
+    where rank > ${afterRank}::float8 or (rank = ${afterRank}::float8 and listing_id < ${afterListingId})
+    order by rank, listing_id desc limit ${rows})`;
+}
+
+/** The ids of one page. */
+export function rankedCampaigns(ranking: Ranking): Ranked {
+  return ranking.words === undefined ? browse(ranking) : search(ranking);
 }

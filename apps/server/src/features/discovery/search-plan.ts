@@ -1,66 +1,122 @@
-import type { Language } from '@seedha/domain';
 import { sql, type RawBuilder } from 'kysely';
-import { matchesPrefixes } from '../../platform';
+import { opaque, wordVector } from '../../platform';
 
 export type Sort = 'followers' | 'engagement';
 
+/**
+ * How the rows are reached:
+ * - `walk` reads the indexes in the order asked for, and stops when the page is full.
+ * - `range` reads everyone in a narrow range of followers and sorts them.
+ * - `name` reads everyone with a rare name and sorts them.
+ */
+export type Path = 'walk' | 'range' | 'name';
+
 /** Filters that were not asked for hold a value that lets everyone through, so few statements serve all searches. */
 export interface SearchPlan {
+  path: Path;
   sort: Sort;
   rows: number;
   categoryMask: number;
-  languages: Language[];
+  languageMask: number;
   minFollowers: number;
   maxFollowers: number;
   minEngagement: number;
   city?: string;
   words?: string;
+  /** The same words, as a list. */
+  prefixes: string[];
   afterFigure: number;
   afterId: string;
 }
 
-/** Where each band after the first begins. The `creators` table computes its bands from the same figures. */
-const ENGAGEMENT_BANDS = [1, 2, 3, 4, 5, 6, 8, 10, 15, 25];
-const FOLLOWER_BANDS = [1e3, 2e3, 5e3, 1e4, 2e4, 5e4, 1e5, 2e5, 5e5, 1e6];
+type Sql = RawBuilder<unknown>;
 
-/**
- * The ids of one page. Each band of the figure not sorted by is its own ordered index scan, and
- * Postgres merges them lazily, so bands that the filter rules out cost nothing.
- */
-export function matchingCreators(plan: SearchPlan): RawBuilder<{ id: string; figure: number }> {
-  const byFollowers = plan.sort === 'followers';
-  const figure = sql.ref(byFollowers ? 'followers' : 'engagement_rank');
-  const wanted = sql`verification = 'verified'
-    and ${plan.city === undefined ? sql`true` : sql`city = ${plan.city}`}
-    and followers between ${plan.minFollowers} and ${plan.maxFollowers}
-    and engagement_rank >= ${plan.minEngagement}
-    and category_mask & ${plan.categoryMask} = ${plan.categoryMask}
-    and languages @> ${plan.languages}
-    and (${figure}, id) < (${plan.afterFigure}, ${plan.afterId})`;
-  const matching = (condition: RawBuilder<unknown>): RawBuilder<unknown> =>
-    sql`(select id, ${figure} as figure from creators where ${wanted} and ${condition} order by ${figure} desc, id desc)`;
+/** A walk for a name gives up after this many creators. The name is then rare enough to look up. */
+const WALK_BUDGET = 5000;
 
-  const [band, starts, lowest, highest] = byFollowers
-    ? [
-        'engagement_band',
-        sql`${`{${ENGAGEMENT_BANDS.join()}}`}::float8[]`,
-        plan.minEngagement,
-        sql`'infinity'`,
-      ]
-    : [
-        'follower_band',
-        sql`${`{${FOLLOWER_BANDS.join()}}`}::int[]`,
-        plan.minFollowers,
-        plan.maxFollowers,
-      ];
-  const type = sql.raw(byFollowers ? 'float8' : 'int');
-  const bandCount = (byFollowers ? ENGAGEMENT_BANDS : FOLLOWER_BANDS).length + 1;
-  const bands = Array.from({ length: bandCount }, (_, index) =>
-    matching(sql`${sql.ref(band)} = case when ${index}
-      between width_bucket(${lowest}::${type}, ${starts}) and width_bucket(${highest}::${type}, ${starts}) then ${index} end`),
+/** Each figure's column, and where its bands after the first begin. The `creators` table has the same bounds. */
+const figures = {
+  followers: {
+    column: 'followers',
+    type: 'int',
+    band: 'follower_band',
+    starts: [1e3, 2e3, 5e3, 1e4, 2e4, 5e4, 1e5, 2e5, 5e5, 1e6],
+  },
+  engagement: {
+    column: 'engagement_rank',
+    type: 'float8',
+    band: 'engagement_band',
+    starts: [1, 2, 3, 4, 5, 6, 8, 10, 15, 25],
+  },
+};
+
+/** For each band of a figure, a condition that picks it out, or that picks nothing if the filter rules it out. */
+function bandsOf(plan: SearchPlan, of: Sort): Sql[] {
+  const { type, band, starts } = figures[of];
+  const bandOf = (value: number): Sql =>
+    sql`width_bucket(${value}::${sql.raw(type)}, ${`{${starts.join()}}`}::${sql.raw(type)}[])`;
+  const [lowest, highest] =
+    of === 'followers'
+      ? [bandOf(plan.minFollowers), bandOf(plan.maxFollowers)]
+      : [bandOf(plan.minEngagement), starts.length];
+  return Array.from(
+    { length: starts.length + 1 },
+    (_, index) =>
+      sql`${sql.ref(band)} = (select ${index} where ${index} between ${lowest} and ${highest})`,
   );
+}
 
-  const scans =
-    plan.words === undefined ? bands : [matching(matchesPrefixes('name_words', plan.words))];
-  return sql`(select * from (${sql.join(scans, sql` union all `)}) as matches order by figure desc, id desc limit ${plan.rows})`;
+/** The ids of one page, unless one row says `gaveUp`: then it takes the `name` path to find them. */
+export function matchingCreators(
+  plan: SearchPlan,
+): RawBuilder<{ id: string; figure: number; gaveUp: boolean }> {
+  const { path, sort, city, words, categoryMask, languageMask } = plan;
+  const figure = sql.ref(figures[sort].column);
+  const inRange = sql`${city === undefined ? sql`true` : sql`city = ${opaque(city, 'text')}`}
+    and followers between ${opaque(plan.minFollowers, 'int')} and ${opaque(plan.maxFollowers, 'int')}
+    and engagement_rank >= ${opaque(plan.minEngagement, 'float8')}
+    and (${figure}, id) < (${opaque(plan.afterFigure, figures[sort].type)}, ${opaque(plan.afterId, 'uuid')})`;
+  const suits = sql`~category_mask & ${categoryMask} = 0 and ~language_mask & ${languageMask} = 0 and ${words === undefined ? sql`true` : sql`name_words @@ ${opaque(words, 'tsquery')}`}`;
+  const read = (
+    condition: Sql,
+  ): Sql => sql`select id, ${figure} as figure, category_mask, language_mask, name_words
+    from creators where verification = 'verified' and ${condition}`;
+  const merged = (scans: Sql[]): Sql =>
+    sql`(${sql.join(
+      scans.map((scan) => sql`(${scan})`),
+      sql` union all `,
+    )}) as merged`;
+  const highestFirst = sql`order by figure desc, id desc`;
+
+  // Postgres merges the bands lazily, and a band that the filter rules out costs nothing.
+  const walk = (condition: Sql): Sql =>
+    merged(
+      bandsOf(plan, sort === 'followers' ? 'engagement' : 'followers').map(
+        (band) => sql`${read(sql`${band} and ${condition}`)} ${highestFirst}`,
+      ),
+    );
+
+  const sources: Record<Path, () => Sql> = {
+    walk: () =>
+      words === undefined
+        ? walk(sql`${inRange} and ${suits}`)
+        : sql`(select *, row_number() over () as step
+            from (select * from ${walk(inRange)} ${highestFirst} limit ${WALK_BUDGET}) as budgeted
+          ) as walked where step = ${WALK_BUDGET} or ${suits}`,
+    range: () =>
+      merged(
+        bandsOf(plan, 'engagement').map((band) => read(sql`${band} and ${inRange} and ${suits}`)),
+      ),
+    // `is true` keeps the planner off the other indexes.
+    name: () =>
+      merged([
+        read(
+          sql`search_keys(name_words, 1, city, category_mask) collate "C"
+            @> (select search_keys(${wordVector(plan.prefixes)}, 10, ${city ?? null}, ${categoryMask}))
+          and (${inRange} and ${suits}) is true`,
+        ),
+      ]),
+  };
+  const gaveUp = path === 'walk' && words !== undefined ? sql`step = ${WALK_BUDGET}` : sql`false`;
+  return sql`(select id, figure, ${gaveUp} as gave_up from ${sources[path]()} ${highestFirst} limit ${plan.rows})`;
 }

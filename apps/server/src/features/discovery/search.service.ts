@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import type { Schemas } from '@seedha/api';
 import type { api } from '@seedha/api/contract';
-import { categoryMask, limits, namePrefixes } from '@seedha/domain';
+import { categoryMask, languages, limits, namePrefixes } from '@seedha/domain';
 import { MAX } from 'uuid';
 import {
   Database,
@@ -24,15 +24,16 @@ type SearchRequest = Call<typeof api.discovery.searchCreators>['query'];
 /** Creators with too little data for an engagement figure rank below all others. */
 const NO_ENGAGEMENT = -1;
 const ABOVE_ALL = 2 ** 31 - 1;
+const NARROW_RANGE = 1.05;
 
 const searchPage = query(
   (db, { brandId, ...plan }: SearchPlan & { brandId: string }) =>
     foundCreators(db, brandId)
       .innerJoin(matchingCreators(plan).as('match'), 'match.id', 'creators.id')
-      .select('match.figure')
+      .select(['match.figure', 'match.gaveUp'])
       .orderBy('match.figure', 'desc')
       .orderBy('match.id', 'desc'),
-  ['sort', 'rows'],
+  ['path', 'sort', 'rows'],
 );
 
 function planOf(request: SearchRequest): SearchPlan {
@@ -44,17 +45,26 @@ function planOf(request: SearchRequest): SearchPlan {
       (sort === 'followers' && !Number.isInteger(after.figure)))
   )
     throw fieldError('cursor', 'invalid');
+  const minFollowers = request.minFollowers ?? 0;
+  const maxFollowers = request.maxFollowers ?? limits.followers;
+  const prefixes = namePrefixes(q);
   return {
+    path: sort === 'engagement' && maxFollowers <= minFollowers * NARROW_RANGE ? 'range' : 'walk',
     sort,
     rows: rowsToRead(request),
     categoryMask: categoryMask(category ? [category] : []),
-    languages: language ? [language] : [],
-    minFollowers: request.minFollowers ?? 0,
-    maxFollowers: request.maxFollowers ?? limits.followers,
+    languageMask: language ? 1 << languages.indexOf(language) : 0,
+    minFollowers,
+    maxFollowers,
     minEngagement: request.minEngagement ?? NO_ENGAGEMENT,
     city: city ?? undefined,
-    words: prefixQuery(namePrefixes(q)),
-    afterFigure: after?.figure ?? ABOVE_ALL,
+    words: prefixQuery(prefixes),
+    prefixes,
+    // The scan starts from here, so it must not be above the range.
+    afterFigure: Math.min(
+      after?.figure ?? ABOVE_ALL,
+      sort === 'followers' ? maxFollowers + 1 : ABOVE_ALL,
+    ),
     afterId: after?.id ?? MAX,
   };
 }
@@ -69,7 +79,10 @@ export class CreatorSearch {
     request: SearchRequest,
   ): Promise<Page<Schemas['FoundCreator']>> {
     await requireBrandAccess(this.db, userId, brandId, 'view');
-    const rows = await searchPage.all(this.db, { brandId, ...planOf(request) });
+    const plan = { brandId, ...planOf(request) };
+    let rows = await searchPage.all(this.db, plan);
+    if (rows.some((row) => row.gaveUp))
+      rows = await searchPage.all(this.db, { ...plan, path: 'name' });
     return toPage(rows, request, foundCreatorOf, (row) => rankedCursor(row.figure, row.id));
   }
 }

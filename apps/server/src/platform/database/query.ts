@@ -93,3 +93,11 @@ export function total(column: Expression<number | null>): RawBuilder<number> {
 }
 
 export const rowCount = sql<number>`count(*)`;
+
+/**
+ * A value that the planner cannot see. Postgres then settles on one plan for the statement, where it
+ * would otherwise plan a large query afresh for each set of values, which can take longer than running it.
+ */
+export function opaque<T>(value: T, type: string): RawBuilder<T> {
+  return sql<T>`(select ${value}::${sql.raw(type)})`;
+}

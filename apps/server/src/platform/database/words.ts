@@ -1,4 +1,4 @@
-import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 
 // The words come from the domain's `searchWords`, so they hold only letters, marks and digits.
 
@@ -9,8 +9,4 @@ export function wordVector(words: string[]): RawBuilder<string> {
 /** Undefined when there is nothing to look for. */
 export function prefixQuery(prefixes: string[]): string | undefined {
   return prefixes.map((prefix) => `'${prefix}':*`).join(' & ') || undefined;
-}
-
-export function matchesPrefixes(column: string, query: string | undefined): RawBuilder<SqlBool> {
-  return query === undefined ? sql`true` : sql`${sql.ref(column)} @@ ${query}::tsquery`;
 }

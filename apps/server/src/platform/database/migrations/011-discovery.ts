@@ -7,17 +7,29 @@ alter table creators
     (width_bucket(coalesce(engagement_percent, -1), '{1,2,3,4,5,6,8,10,15,25}'::float8[])) stored,
   add follower_band integer generated always as
     (width_bucket(followers, '{1000,2000,5000,10000,20000,50000,100000,200000,500000,1000000}'::int[])) stored,
+  add language_mask integer generated always as
+    (('en' = any(languages))::int + 2 * ('hi' = any(languages))::int) stored,
   set (autovacuum_vacuum_scale_factor = 0.01, autovacuum_vacuum_insert_scale_factor = 0.01);
 
 create index on creators (engagement_band, followers, id, engagement_rank)
-  include (category_mask, languages) where verification = 'verified';
+  include (category_mask, language_mask, name_words) where verification = 'verified';
 create index on creators (city, engagement_band, followers, id, engagement_rank)
-  include (category_mask, languages) where verification = 'verified';
+  include (category_mask, language_mask, name_words) where verification = 'verified';
 create index on creators (follower_band, engagement_rank, id, followers)
-  include (category_mask, languages) where verification = 'verified';
+  include (category_mask, language_mask, name_words) where verification = 'verified';
 create index on creators (city, follower_band, engagement_rank, id, followers)
-  include (category_mask, languages) where verification = 'verified';
-create index on creators using gin (name_words) where verification = 'verified';
+  include (category_mask, language_mask, name_words) where verification = 'verified';
+
+-- A key for each beginning of each word. Looking up exact keys lets the index intersect them by
+-- skipping, where a prefix search would first gather everyone whose name begins that way.
+create function search_keys(words tsvector, shortest integer, city text, category_mask integer)
+returns text[] language sql immutable parallel safe return
+  array(select left(word, size) from unnest(tsvector_to_array(words)) word,
+    generate_series(least(length(word), shortest), least(length(word), 10)) size)
+  || array(select '#' || bit::text from generate_series(0, 30) bit where category_mask & (1 << bit) <> 0)
+  || array_remove(array['@' || city], null);
+create index on creators using gin ((search_keys(name_words, 1, city, category_mask) collate "C"))
+  with (fastupdate = off) where verification = 'verified';
 
 create table shortlists (
   id uuid primary key,
