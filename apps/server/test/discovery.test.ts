@@ -145,6 +145,40 @@ describe('search', () => {
     expect(compared).toBeGreaterThan(1000);
   });
 
+  test('a name is found, in order and across pages, behind more creators than a walk reads', async () => {
+    await sql`
+      with crowd as (
+        insert into users (id, phone, language, created_at)
+        select gen_random_uuid(), 'crowd' || n, 'en', now() from generate_series(1, 5100) n returning id
+      )
+      insert into creators (id, name, name_words, city, languages, category_mask, verification, followers)
+      select id, 'X', 'x', 'Kochi', '{en}', ${categoryMask(['tech'])}, 'verified', 900 from crowd`.execute(
+      world.db,
+    );
+    const found = [];
+    for (const followers of [5000, 800, 700, 600]) {
+      const categories = followers === 700 ? ['food'] : ['tech', 'food'];
+      found.push(
+        (
+          await world.actors.creator({
+            name: 'Lakshminarayanan Iyer',
+            city: 'Kochi',
+            categories,
+            instagram: { followers },
+          })
+        ).id,
+      );
+    }
+    const filter = { q: 'iy lakshminaraya', city: 'Cochin', category: 'tech', limit: 2 };
+    const first = await search(filter);
+    expect([
+      first.items.map(({ id }) => id),
+      await idsOf({ ...filter, cursor: first.nextCursor }),
+    ]).toEqual([found.slice(0, 2), [found[3]]]);
+    expect(await idsOf({ q: 'lakshminarayanan' })).toEqual(found);
+    expect(await idsOf({ q: 'lakshminarayanam' })).toEqual([]);
+  });
+
   test('a forged cursor is refused, and another brand cannot search as this one', async () => {
     for (const cursor of ['x', `1.5_${newId()}`, `9999999999_${newId()}`])
       await expect(search({ cursor })).toBeRefused('invalid_input');
