@@ -19,6 +19,7 @@ const SERVER_FEATURES = [
   'chat',
   'disputes',
   'referrals',
+  'books',
   'results',
   'safety',
   'overview',

@@ -8,6 +8,7 @@ import {
 } from '@nestjs/common';
 import { NestFactory } from '@nestjs/core';
 import type { NestFastifyApplication } from '@nestjs/platform-fastify';
+import { BooksModule } from './features/books';
 import { ChatModule } from './features/chat';
 import { DiscoveryModule } from './features/discovery';
 import { OverviewModule } from './features/overview';
@@ -19,7 +20,7 @@ import { serveSites } from './platform/http/sites';
 import { PlatformModule, type Platform } from './platform/platform.module';
 
 /** Each of these brings in the earlier features that it builds on. */
-@Module({ imports: [DiscoveryModule, ChatModule, ReferralsModule, OverviewModule] })
+@Module({ imports: [DiscoveryModule, ChatModule, ReferralsModule, BooksModule, OverviewModule] })
 class AppModule {}
 
 const NEST_OPTIONS: Pick<NestApplicationOptions, 'logger' | 'abortOnError' | 'bodyParser'> = {

@@ -14,3 +14,4 @@ export * from './push';
 export { replyShapes } from './generated/reply-shapes';
 export * from './requests/team';
 export * from './requests/transfers';
+export * from './requests/books';

@@ -21,3 +21,4 @@ export * from './money/words';
 export * from './search';
 export * from './referrals';
 export * from './money/transfers';
+export * from './money/tax';

@@ -19,6 +19,11 @@ program
   .action(async () => (await import('./operator-tasks')).runMigrations());
 
 program
+  .command('audit')
+  .description('check the ledger against invoices, payments and payouts, and fail on a difference')
+  .action(async () => (await import('./audit')).runAudit());
+
+program
   .command('admin')
   .description("manage who may use the reviewers' console")
   .command('add <phone>')

@@ -26,3 +26,5 @@ export { Live } from './live';
 export { wordVector, prefixQuery } from './database/words';
 export { readRankedCursor, rankedCursor, rowsToRead } from './database/paging';
 export { sendProblem } from './http/problem.filter';
+export { csvOf, type CsvCell, type CsvColumns } from './csv';
+export { BatchReader, type ReadRows } from './database/batches';

@@ -17,7 +17,8 @@ export function readPdf(bytes) {
       inflateSync(bytes.subarray(index + head.length, index + head.length + Number(length))),
     )
     .map((stream) => stream.toString('latin1'))
-    .find((stream) => stream.includes('/ActualText'));
+    .filter((stream) => stream.includes('/ActualText'))
+    .join('\n');
 
   const spans = content.matchAll(/\/ActualText \(((?:\\.|[^\\)])*)\)(.*?)\nEMC/gs);
   const lines = [...spans].map(([, literal, drawing]) => ({

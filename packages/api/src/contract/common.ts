@@ -22,7 +22,7 @@ export const pageQuery = z.object({
 export const rankedPageQuery = pageQuery.extend({
   cursor: z
     .string()
-    .regex(/^-?\d{1,10}(\.\d{1,2})?_[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/)
+    .regex(/^-?\d{1,15}(\.\d{1,2})?_[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/)
     .optional()
     .describe('The `nextCursor` of the page before.'),
 });

@@ -1,4 +1,5 @@
 import { billingApi } from './billing';
+import { booksApi } from './books';
 import { brandsApi } from './brands';
 import { campaignsApi } from './campaigns';
 import { chatApi } from './chat';
@@ -30,5 +31,6 @@ export const api = {
   transfers: transfersApi,
   chat: chatApi,
   referrals: referralsApi,
+  books: booksApi,
   overview: overviewApi,
 };

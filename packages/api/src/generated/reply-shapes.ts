@@ -22,6 +22,7 @@ export const replyShapes = {
   '/me/dashboard': 'ad87ab0a',
   '/me/earnings': '1aa24294',
   '/me/referrals': 'd69fb723',
+  '/me/tax': 'a7d54ac3',
   '/me/team': '8a456c2e',
   '/me/work': 'a8ee383c',
   '/notifications': '380d8970',

@@ -31,6 +31,7 @@ export const inputProblems = [
   'file_or_link_required',
   'tan_invalid',
   'pan_invalid',
+  'gstin_of_another_pan',
   'own_phone',
   'percent_invalid',
   'name_taken',

@@ -97,6 +97,7 @@ export const errors = {
     referral_code_invalid: 'We don’t know this code. Check it, or leave it empty.',
     tan_invalid: 'A TAN has 4 letters, 5 digits and a letter.',
     pan_invalid: 'A PAN has 5 letters, 4 digits and a letter.',
+    gstin_of_another_pan: 'This GSTIN belongs to a different PAN. Check both.',
     own_phone: 'This is your own number.',
     file_or_link_required: 'Add a file or a link.',
   } satisfies Record<InputProblem, string>,

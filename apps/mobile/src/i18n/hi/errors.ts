@@ -95,6 +95,7 @@ export const errors: Translation<typeof english> = {
     referral_code_invalid: 'यह कोड नहीं मिला। इसे जाँचें या खाली छोड़ दें।',
     tan_invalid: 'TAN में 4 अक्षर, 5 अंक और 1 अक्षर होता है।',
     pan_invalid: 'PAN में 5 अक्षर, 4 अंक और 1 अक्षर होता है।',
+    gstin_of_another_pan: 'यह GSTIN किसी और PAN का है। दोनों जाँच लें।',
     own_phone: 'यह आपका अपना नंबर है।',
     file_or_link_required: 'कोई फ़ाइल या लिंक जोड़ें।',
   },

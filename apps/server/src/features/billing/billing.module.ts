@@ -56,6 +56,6 @@ import { Transfers } from './transfers/transfers.service';
     PayoutDetails,
     Earnings,
   ],
-  exports: [Invoicing, Earnings, Payouts],
+  exports: [Invoicing, InvoiceFiles, Earnings, Payouts],
 })
 export class BillingModule {}

@@ -1,5 +1,11 @@
 export { BillingModule } from './billing.module';
-export { invoiceOfDeal, invoicePage } from './invoices/invoice-lists';
+export { InvoiceFiles } from './invoices/invoice-files.service';
+export {
+  brandsInScope,
+  invoiceOfDeal,
+  invoicePage,
+  type InvoiceFilters,
+} from './invoices/invoice-lists';
 export { Invoicing } from './invoices/invoicing.service';
 export {
   PaymentGateway,

@@ -88,6 +88,10 @@ export class Sessions {
     return session?.userId ?? undefined;
   }
 
+  async isLive(sessionId: string): Promise<boolean> {
+    return !!(await liveSession.first(this.db, { id: sessionId, now: this.clock.now() }));
+  }
+
   private read(token: string): Claims | undefined {
     try {
       return this.verify(token);

@@ -27,19 +27,28 @@ export function drawRule(pdf: Pdf, y: number, from = page.left): void {
   pdf.moveTo(from, y).lineTo(page.right, y).lineWidth(0.6).stroke(inks.line);
 }
 
-/** The file is dated `madeAt`, so drawing it again gives the same document. */
-export function renderPdf(
-  { title, madeAt }: { title: string; madeAt: Date },
-  draw: (pdf: Pdf) => void,
-): Promise<Buffer> {
+export interface PdfOptions {
+  title: string;
+  /** The file's date, so drawing it again gives the same document. */
+  madeAt: Date;
+  layout?: 'portrait' | 'landscape';
+}
+
+export function newPdf({ title, madeAt, layout = 'portrait' }: PdfOptions): Pdf {
   const pdf = new PDFDocument({
     size: 'A4',
+    layout,
     margin: 0,
     lang: 'en-IN',
     displayTitle: true,
     info: { Title: title, Creator: product.name, CreationDate: madeAt },
   });
   pdf.rect(0, 0, pdf.page.width, 8).fill(inks.accent);
+  return pdf;
+}
+
+export function renderPdf(options: PdfOptions, draw: (pdf: Pdf) => void): Promise<Buffer> {
+  const pdf = newPdf(options);
   draw(pdf);
   pdf.end();
   return buffer(pdf);

@@ -30,6 +30,13 @@ function useFace(pdf: Pdf, face: Face, size: number): Pdf {
   return pdf.font(face as unknown as Buffer, size);
 }
 
+/** pdfkit keeps every word that it has shaped, which in a long document grows without end. */
+export function forgetShapedWords(pdf: Pdf): void {
+  const { _fontFamilies } = pdf as unknown as { _fontFamilies: Record<string, object> };
+  for (const font of Object.values(_fontFamilies))
+    Object.assign(font, { layoutCache: Object.create(null) as object });
+}
+
 function widthOfRun(pdf: Pdf, { text, face }: Run, size: number): number {
   return face ? useFace(pdf, face, size).widthOfString(text) : MISSING_WIDTH * size;
 }
@@ -40,6 +47,9 @@ function widthOf(pdf: Pdf, text: string, { size, weight = 'regular' }: TextStyle
 
 /** Breaks between words, and inside one only if it is wider than a whole line. */
 function wrap(paragraph: string, fits: (line: string) => boolean): string[] {
+  const words = paragraph.trim().split(/\s+/);
+  if (fits(words.join(' '))) return [words.join(' ')];
+
   const lines: string[] = [];
   let line = '';
   const append = (piece: string, gap: string): void => {
@@ -49,7 +59,7 @@ function wrap(paragraph: string, fits: (line: string) => boolean): string[] {
     }
     line += line ? gap + piece : piece;
   };
-  for (const word of paragraph.trim().split(/\s+/)) {
+  for (const word of words) {
     const pieces = fits(word) ? [word] : charactersOf(word);
     pieces.forEach((piece, index) => append(piece, index === 0 ? ' ' : ''));
   }

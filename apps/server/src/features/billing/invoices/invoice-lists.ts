@@ -80,6 +80,20 @@ const sisterBrands = query((db, { brandId, userId }: { brandId: string; userId: 
     ),
 );
 
+/** The brands that a list or statement covers. The caller has checked access to `brandId`. */
+export async function brandsInScope(
+  db: Db,
+  { userId, brandId, scope }: InvoiceFilters,
+): Promise<Pick<Selection, 'brandIds' | 'brandId' | 'organisationId'>> {
+  const sisters = scope === 'organisation' ? await sisterBrands.all(db, { brandId, userId }) : [];
+  return sisters.length > 1
+    ? {
+        brandIds: sisters.map((brand) => brand.brandId),
+        organisationId: sisters[0]?.organisationId,
+      }
+    : { brandIds: [brandId], brandId };
+}
+
 interface Selection extends PageRequest {
   brandIds: string[];
   /** Whichever is given picks the index that has the rows in order. */
@@ -123,14 +137,7 @@ export async function invoicePage(
     ...request
   }: InvoiceFilters & PageRequest & Pick<Selection, 'status'>,
 ): Promise<InvoicePage> {
-  const sisters = scope === 'organisation' ? await sisterBrands.all(db, { brandId, userId }) : [];
-  const whose =
-    sisters.length > 1
-      ? {
-          brandIds: sisters.map((brand) => brand.brandId),
-          organisationId: sisters[0]?.organisationId,
-        }
-      : { brandIds: [brandId], brandId };
+  const whose = await brandsInScope(db, { userId, brandId, scope });
   const period = {
     since: from ? startOfDay(from) : undefined,
     before: to ? startOfDay(addDays(to, 1)) : undefined,

@@ -1,5 +1,4 @@
 import {
-  formatRupees,
   GST_PERCENT,
   istDay,
   rupeesInWords,
@@ -13,14 +12,22 @@ import {
   drawRule,
   drawText,
   inks,
+  longDay,
   page,
   renderPdf,
+  rupees,
   textStyles,
   type Pdf,
   type TextBox,
 } from '../../../platform/pdf';
 
 type Invoice = Row<'invoices'>;
+
+/** What is drawn. A credit note has its invoice's parties, and its own number, date and amounts. */
+interface TaxDocument extends Invoice {
+  kind: 'Tax invoice' | 'Credit note';
+  correction?: { invoice: Invoice; reason: string };
+}
 
 const { title, heading, label, strong, body, note } = textStyles;
 
@@ -34,27 +41,36 @@ const columns = {
   amount: { x: page.right - PADDING - 105, width: 105, align: 'right' },
 } satisfies Record<string, Omit<TextBox, 'y'>>;
 
-const dayInWords = new Intl.DateTimeFormat('en-IN', { dateStyle: 'long', timeZone: 'UTC' });
-const rupees = (paise: number): string => formatRupees(paise, { alwaysPaise: true });
 const stateName = (code: StateCode): string => `${states[code].en} (${code})`;
 
-/** One page, whatever the names: each text that people typed has a height that it must fit in. */
 export function renderInvoice(invoice: Invoice): Promise<Buffer> {
-  return renderPdf({ title: `Tax invoice ${invoice.number}`, madeAt: invoice.issuedAt }, (pdf) => {
-    const sections = [drawHeading, drawParties, drawSupply, drawTotals];
-    sections.reduce((y, draw) => draw(pdf, invoice, y), page.top);
-    drawFooter(pdf, invoice);
+  return render({ ...invoice, kind: 'Tax invoice' });
+}
+
+export function renderCreditNote(credit: Row<'creditNotes'>, invoice: Invoice): Promise<Buffer> {
+  const correction = { invoice, reason: credit.reason };
+  return render({ ...invoice, ...credit, kind: 'Credit note', correction });
+}
+
+/** One page, whatever the names: each text that people typed has a height that it must fit in. */
+function render(document: TaxDocument): Promise<Buffer> {
+  const { kind, number, issuedAt } = document;
+  return renderPdf({ title: `${kind} ${number}`, madeAt: issuedAt }, (pdf) => {
+    const sections = [drawHeading, drawParties, drawSupply, drawTotals, drawCorrection];
+    sections.reduce((y, draw) => draw(pdf, document, y), page.top);
+    drawFooter(pdf, document);
   });
 }
 
-function drawHeading(pdf: Pdf, invoice: Invoice, top: number): number {
-  drawText(pdf, 'Tax invoice', { x: page.left, y: top, width: HALF }, title);
+function drawHeading(pdf: Pdf, invoice: TaxDocument, top: number): number {
+  const noun = invoice.correction ? 'Credit note' : 'Invoice';
+  drawText(pdf, invoice.kind, { x: page.left, y: top, width: HALF }, title);
   const corner = { x: RIGHT_HALF, y: top + 17, width: HALF, align: 'right' } as const;
   drawText(pdf, 'ORIGINAL FOR RECIPIENT', corner, { ...label, color: inks.accent });
 
   const facts = [
-    ['Invoice number', invoice.number, 120],
-    ['Invoice date', dayInWords.format(new Date(istDay(invoice.issuedAt))), 143],
+    [`${noun} number`, invoice.number, 120],
+    [`${noun} date`, longDay(istDay(invoice.issuedAt)), 143],
     ['Place of supply', stateName(invoice.placeOfSupply), 160],
     ['Reverse charge', 'No', 76],
   ] as const;
@@ -131,7 +147,8 @@ function drawSupply(pdf: Pdf, invoice: Invoice, top: number): number {
 }
 
 function taxesOf(invoice: Invoice): [name: string, paise: number][] {
-  if (invoice.igstPaise > 0) return [[`IGST at ${GST_PERCENT}%`, invoice.igstPaise]];
+  if (invoice.placeOfSupply !== stateOfGstin(invoice.supplierGstin))
+    return [[`IGST at ${GST_PERCENT}%`, invoice.igstPaise]];
   return [
     [`CGST at ${GST_PERCENT / 2}%`, invoice.cgstPaise],
     [`${stateTaxName(invoice.placeOfSupply)} at ${GST_PERCENT / 2}%`, invoice.sgstPaise],
@@ -159,12 +176,22 @@ function drawTotals(pdf: Pdf, invoice: Invoice, top: number): number {
   return y + 36;
 }
 
-function drawFooter(pdf: Pdf, invoice: Invoice): void {
+/** Rule 53: a credit note cites the number and date of the invoice that it reduces. */
+function drawCorrection(pdf: Pdf, { correction }: TaxDocument, top: number): number {
+  if (!correction) return top;
+  const { invoice, reason } = correction;
+  const box = { x: columns.description.x, width: page.width - 2 * PADDING };
+  const citation = `Against invoice ${invoice.number} of ${longDay(istDay(invoice.issuedAt))}`;
+  const y = drawText(pdf, citation, { ...box, y: top + 12 }, strong);
+  const maxHeight = Math.max(page.bottom - 40 - y, 15);
+  return drawText(pdf, `Reason: ${reason.replace(/\s+/g, ' ')}`, { ...box, y, maxHeight }, body);
+}
+
+function drawFooter(pdf: Pdf, invoice: TaxDocument): void {
   const box = { x: page.left, width: page.width };
   drawRule(pdf, page.bottom - 36);
   const signer = { ...box, y: page.bottom - 28, maxHeight: 15 };
   const y = drawText(pdf, `For ${invoice.supplierName}`, signer, strong);
-  const waiver =
-    'This is an electronic invoice, issued under the Information Technology Act, 2000. It needs no signature.';
+  const waiver = `This is an electronic ${invoice.correction ? 'credit note' : 'invoice'}, issued under the Information Technology Act, 2000. It needs no signature.`;
   drawText(pdf, waiver, { ...box, y }, note);
 }

@@ -11,6 +11,7 @@ import { ledger } from './010-ledger';
 import { discovery } from './011-discovery';
 import { chat } from './012-chat';
 import { referrals } from './013-referrals';
+import { books } from './014-books';
 
 /** In the order in which they run. Only append. */
 export const migrations: Record<string, string> = {
@@ -27,4 +28,5 @@ export const migrations: Record<string, string> = {
   discovery,
   chat,
   referrals,
+  books,
 };

@@ -1,0 +1,74 @@
+/**
+ * The ledger as it should be, worked out from the records alone. It shares no code with what posts
+ * the real one, so a fault there shows up as a difference here.
+ */
+export const expectedEntries = /* sql */ `
+notes as (
+  select note.*, deal_id, payment_id, tds_paise,
+    coalesce(note.issued_at >= settled_at, false) as is_after_payment,
+    invoices.total_paise + note.total_paise
+      - sum(note.total_paise) over (partition by note.invoice_id order by note.issued_at, note.id) as owed_before
+  from credit_notes note
+  join invoices on invoices.id = note.invoice_id
+  left join settlements on settlements.invoice_id = note.invoice_id
+),
+movements (subject, source_id, deal_id, payment_id, event, debit, credit, paise) as (
+  select 'Invoice ' || number, id, deal_id, null::uuid, movement.*
+  from invoices, lateral (values
+    ('invoice', 'receivable', 'payouts_due', subtotal_paise),
+    ('invoice', 'receivable', 'gst_payable', cgst_paise + sgst_paise + igst_paise)
+  ) movement
+
+  union all
+  select 'Receipt ' || reference, id, null, payment_id, 'receipt', 'cash', 'unallocated', amount_paise
+  from receipts
+
+  union all
+  select 'Settlement of ' || number, id, deal_id, payment_id, movement.*
+  from settlements
+  join invoices on invoices.id = invoice_id
+  left join (
+    select invoice_id, sum(total_paise) as credited from notes where not is_after_payment group by 1
+  ) earlier using (invoice_id)
+  cross join lateral (values
+    ('settlement', 'unallocated', 'receivable', total_paise - coalesce(credited, 0) - tds_paise),
+    ('tds', 'tds_receivable', 'receivable', tds_paise)
+  ) movement
+
+  union all
+  select 'Credit note ' || number, id, deal_id, null, 'credit_note', movement.*
+  from notes, lateral (values
+    ('credit_notes_expense', 'receivable', subtotal_paise),
+    ('gst_payable', 'receivable', cgst_paise + sgst_paise + igst_paise)
+  ) movement
+
+  union all
+  select 'Credit note ' || number, id, deal_id, payment_id, 'credit_note', movement.*
+  from notes,
+    lateral (select least(total_paise, greatest(owed_before - tds_paise, 0)) as cash) freed,
+    lateral (values
+      ('receivable', 'unallocated', cash),
+      ('receivable', 'tds_receivable', total_paise - cash)
+    ) movement
+  where is_after_payment
+
+  union all
+  select 'Refund ' || refunds.id || ' of receipt ' || reference, refunds.id, null, payment_id, movement.*
+  from refunds join receipts on receipts.id = receipt_id, lateral (values
+    ('refund_due', 'unallocated', 'refunds_due', refunds.amount_paise),
+    ('refund', 'refunds_due', 'cash', case when sent_at is not null then refunds.amount_paise end)
+  ) movement
+
+  union all
+  select 'Reward payout ' || id, referral_id, null, null, 'reward', 'rewards_expense', 'payouts_due', amount_paise
+  from payouts where referral_id is not null
+
+  union all
+  select 'Payout ' || payouts.id, attempt.id, deal_id, null, movement.*
+  from payout_attempts attempt join payouts on payouts.id = payout_id, lateral (values
+    ('payout', 'payouts_due', 'cash', amount_paise),
+    ('payout_reversal', 'cash', 'payouts_due', case when attempt.status = 'failed' then amount_paise end)
+  ) movement
+  where sent_at is not null
+),
+expected as (select * from movements where paise <> 0)`;

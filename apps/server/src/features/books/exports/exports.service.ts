@@ -1,0 +1,117 @@
+import { randomUUID } from 'node:crypto';
+import { createWriteStream } from 'node:fs';
+import { open, rm, type FileHandle } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { pipeline } from 'node:stream/promises';
+import { Injectable } from '@nestjs/common';
+import { MINUTE_MS } from '@seedha/domain';
+import {
+  AppError,
+  BatchReader,
+  Clock,
+  Database,
+  found,
+  Secrets,
+  type Caller,
+  type Db,
+  type ReadRows,
+} from '../../../platform';
+import { Sessions } from '../../identity';
+
+export const EXPORTS_PATH = '/files/exports';
+
+const SEAL = 'export address';
+const ADDRESS_LIFETIME_MS = 15 * MINUTE_MS;
+
+export type Content = AsyncIterable<string | Buffer>;
+
+/** Whose export is being written, and where to read it from. */
+export interface Source {
+  callerId: string;
+  db: Db;
+  read: ReadRows;
+}
+
+interface Recipe<Args> {
+  fileName(args: Args): string;
+  /** Throws a refusal. Left out where being signed in, as when the address was made, is enough. */
+  requireAccess?(callerId: string, args: Args): Promise<unknown>;
+  content(args: Args, source: Source): Content;
+}
+
+export interface Export<Args> {
+  link(caller: Caller, args: Args): Promise<{ url: string; fileName: string }>;
+}
+
+interface Pass {
+  name: string;
+  args: unknown;
+  caller: Caller;
+  expiresAt: number;
+}
+
+/** Files that are written afresh for each download. Nothing is kept: the address carries what to write. */
+@Injectable()
+export class Exports {
+  private readonly recipes = new Map<string, Recipe<unknown>>();
+  private readonly reader: BatchReader;
+
+  constructor(
+    private readonly secrets: Secrets,
+    private readonly sessions: Sessions,
+    private readonly clock: Clock,
+    db: Database,
+  ) {
+    this.reader = new BatchReader(db);
+  }
+
+  /** `Args` travel in the address, as JSON. */
+  define<Args>(name: string, recipe: Recipe<Args>): Export<Args> {
+    this.recipes.set(name, recipe);
+    return {
+      link: async (caller, args): ReturnType<Export<Args>['link']> => {
+        await recipe.requireAccess?.(caller.id, args);
+        const expiresAt = this.clock.now().getTime() + ADDRESS_LIFETIME_MS;
+        const pass: Pass = { name, args, caller, expiresAt };
+        const fileName = recipe.fileName(args);
+        const sealed = this.secrets.seal(SEAL, JSON.stringify(pass));
+        return { url: `${EXPORTS_PATH}?pass=${sealed}`, fileName };
+      },
+    };
+  }
+
+  async open(sealed: string): Promise<{ fileName: string; file: FileHandle }> {
+    const { name, args, caller, expiresAt } = found(this.unseal(sealed));
+    if (expiresAt <= this.clock.now().getTime()) throw new AppError('file_link_expired');
+    if (!(await this.sessions.isLive(caller.sessionId))) throw new AppError('not_found');
+    const recipe = found(this.recipes.get(name));
+    await recipe.requireAccess?.(caller.id, args);
+
+    const file = await this.spool((db, read) =>
+      recipe.content(args, { callerId: caller.id, db, read }),
+    );
+    return { fileName: recipe.fileName(args), file };
+  }
+
+  /** Written whole before it is sent, so a slow download holds no connection, and a failure gives no half file. */
+  private async spool(content: (db: Db, read: ReadRows) => Content): Promise<FileHandle> {
+    const path = join(tmpdir(), `export-${randomUUID()}`);
+    try {
+      await this.reader.lend((read, db) =>
+        pipeline(content(db, read), createWriteStream(path, { mode: 0o600 })),
+      );
+      return await open(path);
+    } finally {
+      await rm(path, { force: true });
+    }
+  }
+
+  private unseal(sealed: string): Pass | undefined {
+    try {
+      return JSON.parse(this.secrets.unseal(SEAL, sealed)) as Pass;
+    } catch {
+      return undefined;
+    }
+  }
+}

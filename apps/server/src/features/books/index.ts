@@ -1,0 +1,2 @@
+export { auditBooks, type Audit } from './audit/audit';
+export { BooksModule } from './books.module';

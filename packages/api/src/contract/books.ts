@@ -1,0 +1,120 @@
+import { gstr1Files, gstr1Tables, taxFlags } from '@seedha/domain';
+import { z } from 'zod';
+import { invoiceFilters } from '../requests/billing';
+import { taxDetailsRequest } from '../requests/books';
+import { fileUrl, pageOf, paise, rankedPageQuery, uuid } from './common';
+import { endpoints } from './endpoint';
+
+const download = z.object({ url: fileUrl, fileName: z.string() });
+
+const month = z
+  .string()
+  .regex(/^2\d{3}-(0[1-9]|1[0-2])$/)
+  .describe('YYYY-MM, in India.');
+
+const year = z.coerce
+  .number()
+  .int()
+  .min(2000)
+  .max(2999)
+  .describe('The year in which the April-to-March year began.');
+
+const taxDetails = z.object({
+  legalName: z.string().nullable(),
+  pan: z.string().nullable(),
+  gstin: z.string().nullable(),
+});
+
+const yearTotals = z.object({ totalPaise: paise, payoutCount: z.int() });
+
+const gstr1Totals = z.object({
+  table: z.enum(gstr1Tables),
+  documentCount: z.int(),
+  taxablePaise: paise,
+  igstPaise: paise,
+  cgstPaise: paise,
+  sgstPaise: paise,
+});
+
+export const booksApi = endpoints({
+  linkStatement: {
+    method: 'post',
+    path: '/brands/{brandId}/statement',
+    summary:
+      'Get a short-lived address of a statement: the period’s invoices, each with its credit notes, TDS, paid and due',
+    body: invoiceFilters.extend({ format: z.enum(['pdf', 'csv']).default('pdf') }),
+    reply: download,
+  },
+  linkCreditNotePdf: {
+    method: 'post',
+    path: '/credit-notes/{creditNoteId}/pdf',
+    summary: 'Get a short-lived address of a credit note’s PDF',
+    reply: download,
+  },
+
+  getTaxRecord: {
+    method: 'get',
+    path: '/me/tax',
+    summary: 'My tax details, and what I was paid in each financial year, newest first',
+    reply: taxDetails
+      .extend({ years: z.array(yearTotals.extend({ year: z.int() })) })
+      .meta({ id: 'TaxRecord' }),
+  },
+  saveTaxDetails: {
+    method: 'put',
+    path: '/me/tax',
+    summary: 'Replace my legal name, PAN and GSTIN. Each may be left out',
+    body: taxDetailsRequest,
+  },
+  linkEarningsStatement: {
+    method: 'post',
+    path: '/me/earnings/statement',
+    summary: 'Get a short-lived address of my earnings statement for a year, as a PDF',
+    body: z.object({ year }),
+    reply: download,
+  },
+
+  getGstr1: {
+    method: 'get',
+    path: '/admin/gstr1',
+    access: 'admin',
+    summary: 'A month’s totals in each table of GSTR-1. Credit notes count as negative',
+    query: z.object({ month }),
+    reply: z.object({ tables: z.array(gstr1Totals.meta({ id: 'Gstr1Totals' })) }),
+  },
+  linkGstr1File: {
+    method: 'post',
+    path: '/admin/gstr1/file',
+    access: 'admin',
+    summary: 'Get a short-lived address of one of a month’s GSTR-1 files, as CSV',
+    body: z.object({ month, file: z.enum(gstr1Files) }),
+    reply: download,
+  },
+  listPayees: {
+    method: 'get',
+    path: '/admin/payout-register',
+    access: 'admin',
+    summary: 'Everyone paid in a financial year, largest total first',
+    query: rankedPageQuery.extend({ year }),
+    reply: pageOf(
+      z
+        .object({
+          id: uuid,
+          name: z.string().nullable(),
+          phone: z.string(),
+          ...taxDetails.shape,
+          ...yearTotals.shape,
+          flags: z.array(z.enum(taxFlags)),
+        })
+        .meta({ id: 'Payee' }),
+    ),
+  },
+  linkPayoutRegister: {
+    method: 'post',
+    path: '/admin/payout-register/file',
+    access: 'admin',
+    summary: 'Get a short-lived address of a year’s register as CSV, by payout or by payee',
+    body: z.object({ year, by: z.enum(['payout', 'payee']) }),
+    reply: download,
+  },
+});
