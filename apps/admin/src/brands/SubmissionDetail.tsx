@@ -1,5 +1,5 @@
 import { Alert, Anchor, Group, Stack, Text, Title } from '@mantine/core';
-import { formatPhone, states } from '@seedha/domain';
+import { categoryNames, formatPhone, states } from '@seedha/domain';
 import type { ReactNode } from 'react';
 import { useLanguage, useTimeAgo, useWords } from '../i18n';
 import { Facts } from '../ui/Facts';
@@ -24,7 +24,7 @@ function Website({ address }: { address: string }): ReactNode {
 }
 
 export function SubmissionDetail({ submission, onDecided }: DecisionProps): ReactNode {
-  const { brands, categories } = useWords();
+  const { brands } = useWords();
   const [language] = useLanguage();
   const age = useTimeAgo(submission.submittedAt);
   const { submitted, approved, organisation, lastRejectReason } = submission;
@@ -56,7 +56,7 @@ export function SubmissionDetail({ submission, onDecided }: DecisionProps): Reac
           title={brands.details}
           facts={[
             [brands.website, <Website address={submission.website} />],
-            [brands.category, categories[submission.category]],
+            [brands.category, categoryNames[submission.category][language]],
             [brands.gstin, <Gstin gstin={submitted.gstin} />],
           ]}
         />

@@ -1,5 +1,5 @@
 import type { ErrorCode } from '@seedha/api';
-import { type Category, type InputProblem, product } from '@seedha/domain';
+import { type InputProblem, product, type ReferralFlag } from '@seedha/domain';
 import { moneyEn } from './money';
 
 export const en = {
@@ -80,21 +80,41 @@ export const en = {
     rejectedToast: (name: string): string => `Rejected ${name}`,
   },
   money: moneyEn,
-  categories: {
-    fashion: 'Fashion',
-    food: 'Food',
-    beauty: 'Beauty',
-    travel: 'Travel',
-    tech: 'Tech',
-    fitness: 'Fitness',
-    gaming: 'Gaming',
-    lifestyle: 'Lifestyle',
-    finance: 'Finance',
-    education: 'Education',
-    parenting: 'Parenting',
-    entertainment: 'Entertainment',
-    other: 'Other',
-  } satisfies Record<Category, string>,
+  referrals: {
+    title: 'Referrals',
+    waiting: (count: string): string => `${count} waiting, oldest first`,
+    empty: 'No referrals are waiting',
+    emptyHint: 'One appears here when an invited person finishes a first paid deal.',
+    invited: (referrer: string, referee: string): string => `${referrer} invited ${referee}`,
+    qualified: (when: string): string => `Deal paid ${when}`,
+    flagCount: (count: number): string => ['No flags', '1 flag'][count] ?? `${count} flags`,
+    flagsTitle: 'Look closely before paying',
+    flags: {
+      small_deal: (least: string): string => `The deal was for less than ${least}.`,
+      deal_with_referrer: (): string => 'The inviter was on the other side of this deal.',
+      repeated_brand: (): string =>
+        'Someone else whom they invited qualified through the same brand.',
+      shared_payout_account: (): string =>
+        'One of the two shares a payout account with another user.',
+    } satisfies Record<ReferralFlag, unknown>,
+    people: 'People',
+    referrer: 'Invited by',
+    referee: 'Joined',
+    deal: 'First paid deal',
+    campaign: 'Campaign',
+    brand: 'Brand',
+    creator: 'Creator',
+    amount: 'Amount',
+    reward: 'Mark reward',
+    rewardQuestion: (amount: string, name: string): string => `Pay ${amount} to ${name}?`,
+    rewardEffect: 'It is sent now, or as soon as they give payout details. It can’t be taken back.',
+    pay: (amount: string): string => `Pay ${amount}`,
+    rewardedToast: (amount: string, name: string): string => `Marked ${amount} for ${name}`,
+    decline: 'Decline',
+    declineQuestion: (name: string): string => `Decline the reward for ${name}?`,
+    declineHint: 'Only the admin log keeps this. They are told that it did not pass our check.',
+    declinedToast: (name: string): string => `Declined the reward for ${name}`,
+  },
   fields: {
     tooLong: (limit: number): string => `Use at most ${limit} characters.`,
     atMost: (amount: string): string => `Enter at most ${amount}.`,

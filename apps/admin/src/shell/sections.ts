@@ -4,6 +4,7 @@ import type { Words } from '../i18n';
 import { RefundQueue } from '../money/RefundQueue';
 import { ShortPaymentQueue } from '../money/ShortPaymentQueue';
 import { TransferQueue } from '../money/TransferQueue';
+import { ReferralQueue } from '../referrals/ReferralQueue';
 import type { IconName } from '../ui/Icon';
 
 export const groups = ['review', 'money', 'records'] as const;
@@ -26,6 +27,13 @@ export const sections: [Section, ...Section[]] = [
     icon: 'brand',
     title: (words): string => words.brands.title,
     Screen: BrandQueue,
+  },
+  {
+    id: 'referrals',
+    group: 'review',
+    icon: 'gift',
+    title: (words): string => words.referrals.title,
+    Screen: ReferralQueue,
   },
   {
     id: 'transfers',
