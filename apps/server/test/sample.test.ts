@@ -1,7 +1,13 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { applicationStatuses, DAY_MS, dealStatuses, isGstin } from '@seedha/domain';
+import {
+  applicationStatuses,
+  DAY_MS,
+  dealStatuses,
+  isGstin,
+  referralStatuses,
+} from '@seedha/domain';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { bundledAccounts } from '../src/local/instagram/accounts';
 import { LocalModule } from '../src/local/local.module';
@@ -148,6 +154,49 @@ test('the reviewer has a change and two new brands waiting', async () => {
     undefined,
   ]);
 });
+
+test.each([offered.meera, offered.kavita])(
+  '$name has referrals in every state',
+  async ({ phone }) => {
+    const { items } = await dataOf((await signIn(site, phone)).api.GET('/me/referrals'));
+    expect(new Set(items.map(({ status }) => status))).toEqual(new Set(referralStatuses));
+  },
+);
+
+test('the reviewer has referrals waiting, with flags and without', async () => {
+  const { api } = await new Actors(site).admin();
+  const { items } = await dataOf(api.GET('/admin/referrals'));
+  expect(items.map(({ flags }) => flags).sort()).toEqual([
+    [],
+    ['deal_with_referrer'],
+    ['repeated_brand'],
+  ]);
+});
+
+test.each([offered.brand, offered.agency])(
+  'each brand of $name has a shortlist with notes, of creators with pictures',
+  async ({ phone }) => {
+    const { api } = await signIn(site, phone);
+    for (const { id: brandId } of (await dataOf(api.GET('/me'))).workspaces) {
+      const lists = await dataOf(
+        api.GET('/brands/{brandId}/shortlists', { params: { path: { brandId } } }),
+      );
+      const { items } = await dataOf(
+        api.GET('/shortlists/{shortlistId}', {
+          params: { path: { shortlistId: lists.items[0].id } },
+        }),
+      );
+      const params = { path: { brandId, creatorId: items[0].id } };
+      const { note, posts } = await dataOf(
+        api.GET('/brands/{brandId}/creators/{creatorId}', { params }),
+      );
+      expect(note).not.toBeNull();
+      const { headers } = await fetch(site.origin + posts[0].imageUrl);
+      expect(headers.get('content-type')).toBe('image/jpeg');
+      expect(headers.get('cache-control')).toBe('public, max-age=86400');
+    }
+  },
+);
 
 test('a restart keeps the sample and what people added to it', async () => {
   const newcomer = await new Actors(site).creator();

@@ -10,6 +10,7 @@ import { LocalCheckoutController } from './gateway/checkout.controller';
 import { LocalGateway } from './gateway/local-gateway';
 import { LocalInstagram } from './instagram/local-instagram';
 import { LocalInstagramController } from './instagram/login.controller';
+import { LocalPostsController } from './instagram/posts.controller';
 import { LocalConfig } from './local-config';
 import {
   ANNOUNCE,
@@ -22,7 +23,12 @@ import {
 /** Stand-ins for every outside service, with their pages under `/local`. No money or message leaves the machine. */
 @Module({
   imports: [IdentityModule],
-  controllers: [LocalCodesController, LocalInstagramController, LocalCheckoutController],
+  controllers: [
+    LocalCodesController,
+    LocalInstagramController,
+    LocalPostsController,
+    LocalCheckoutController,
+  ],
   providers: [
     { provide: CodeSender, useClass: LocalCodeSender },
     { provide: PushSender, useClass: LocalPushSender },

@@ -4,6 +4,8 @@ import { campaignsRun } from './chapters/campaigns';
 import { chats } from './chapters/chats';
 import { creatorsJoin } from './chapters/creators';
 import { notificationsAreRead } from './chapters/notifications';
+import { referralsAreDecided } from './chapters/referrals';
+import { brandsShortlist } from './chapters/shortlists';
 import type { Chapter } from './story';
 
 /** Two months of a made-up marketplace. The timeline interleaves the chapters, so a new one can go anywhere. */
@@ -13,5 +15,7 @@ export const chapters: Chapter[] = [
   campaignsRun,
   applicationsAndDeals,
   chats,
+  brandsShortlist,
+  referralsAreDecided,
   notificationsAreRead,
 ];

@@ -12,6 +12,7 @@ import { drawAvatar } from '../art';
 import { decodeAccount, type MadeUpAccount } from './accounts';
 
 export const LOGIN_PATH = '/local/instagram';
+export const POST_PATH = `${LOGIN_PATH}/post`;
 
 const accountTypes = {
   business: 'BUSINESS',
@@ -30,12 +31,12 @@ async function describe({ username, followers, kind }: MadeUpAccount): Promise<I
     accountType: accountTypes[kind],
     followersCount: followers,
     picture: await drawAvatar(username),
-    posts: [...seed.subarray(0, ENGAGEMENT_POSTS)].map((luck) => {
+    posts: [...seed.subarray(0, ENGAGEMENT_POSTS)].map((luck, index) => {
       const likes = Math.round(followers * usualShare * (0.5 + luck / 255));
       return {
         likes: luck < 12 ? null : likes,
         comments: Math.round(likes / 25),
-        imageUrl: null,
+        imageUrl: `${POST_PATH}?username=${username}&index=${index}`,
         permalink: null,
       };
     }),

@@ -50,7 +50,7 @@ function candidatesFor(campaign: SampleCampaign, everyone: SampleCreator[]): Sam
     .map(({ creator }) => creator);
 }
 
-function applicantsTo(
+export function applicantsTo(
   campaign: SampleCampaign,
   everyone: SampleCreator[],
 ): [SampleCreator, Outcome][] {

@@ -1,15 +1,19 @@
 import { crowd, kavita, meera } from '../cast/creators';
 import { dataOf } from '../person';
 import { until, type Chapter } from '../story';
+import { codeGivenTo, plannedReferrals } from './referrals';
 
 /** After those with expiring logins have joined, and before anyone else's weekly refresh is due. */
 const FIRST_SWEEP_DAYS_AGO = 61.2;
 
-export const creatorsJoin: Chapter = ({ actors, timeline, creators, jobs }) => {
+export const creatorsJoin: Chapter = (story) => {
+  const { actors, timeline, creators, jobs } = story;
+  const referrals = plannedReferrals();
   const everyone = [meera, kavita, ...crowd()];
   for (const { joinedDaysAgo, upi, ...profile } of everyone) {
     timeline.at(joinedDaysAgo, async () => {
-      creators.set(profile.phone, await actors.creator(profile));
+      const referralCode = await codeGivenTo(profile.phone, referrals, story);
+      creators.set(profile.phone, await actors.creator({ ...profile, referralCode }));
     });
   }
 
