@@ -8,6 +8,7 @@ import { session } from '@/api/session';
 import { useStore } from '@/lib/store';
 import { Column, QueryState, useColors } from '@/ui';
 import { MeContext, useMe, useSide } from './account';
+import { rememberInvitation } from './invitation';
 import { accountPaths, isWithin, setupPath, sideOf } from './paths';
 import { landingPath, rememberLink } from './pendingLink';
 
@@ -56,6 +57,7 @@ function OwnSideOnly({ children }: PropsWithChildren): ReactNode {
   useEffect(() => {
     if (!isWithin(path, accountPaths.instagram)) rememberLink(null);
   }, [path]);
+  useEffect(() => rememberInvitation(null), []);
   return (sideOf(path) ?? side) === side ? children : <Redirect href={appPaths.home} />;
 }
 

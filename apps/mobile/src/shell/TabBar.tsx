@@ -12,6 +12,7 @@ export function TabBar(): ReactNode {
   const colors = useColors();
   const { bottom } = useSafeAreaInsets();
   const path = usePathname();
+  const tabs = useTabs().filter((tab) => !tab.railOnly);
   return (
     <View
       role="navigation"
@@ -21,7 +22,7 @@ export function TabBar(): ReactNode {
         { backgroundColor: colors.surface, borderColor: colors.hairline, paddingBottom: bottom },
       ]}
     >
-      {useTabs().map((tab) => {
+      {tabs.map((tab) => {
         const isCurrent = tab.path === path;
         const tone = isCurrent ? 'primary' : 'muted';
         return (

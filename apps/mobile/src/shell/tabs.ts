@@ -5,17 +5,20 @@ import House from 'lucide-react-native/icons/house';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import Users from 'lucide-react-native/icons/users';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { Side } from '@/session';
 import { isWithin } from '@/session/paths';
 import type { IconType } from '@/ui';
 
 export interface Tab {
-  label: 'home' | 'campaigns' | 'work' | 'chats' | 'earnings' | 'deals' | 'billing';
+  label: 'home' | 'campaigns' | 'work' | 'chats' | 'earnings' | 'creators' | 'deals' | 'billing';
   path: string;
   icon: IconType;
   /** Another root whose screens belong under this tab. */
   also?: string;
+  /** Left out of a phone's bar, where it is an ordinary screen with a back arrow. */
+  railOnly?: true;
 }
 
 const home: Tab = { label: 'home', path: appPaths.home, icon: House };
@@ -33,13 +36,23 @@ export const tabs: Record<Side, Tab[]> = {
   brand: [
     home,
     { label: 'campaigns', path: appPaths.brandCampaigns, icon: Megaphone },
+    { label: 'creators', path: appPaths.creatorSearch, icon: Users, also: appPaths.shortlists },
     { label: 'deals', path: appPaths.brandDeals, icon: Handshake, also: '/deals' },
     chats,
-    { label: 'billing', path: appPaths.billing, icon: ReceiptText, also: '/payments' },
+    {
+      label: 'billing',
+      path: appPaths.billing,
+      icon: ReceiptText,
+      also: '/payments',
+      railOnly: true,
+    },
   ],
 };
 
-export const tabPaths = Object.values(tabs).flatMap((side) => side.map((tab) => tab.path));
+export const tabPaths = Object.values(tabs)
+  .flat()
+  .filter((tab) => !tab.railOnly)
+  .map((tab) => tab.path);
 
 export function isUnderTab(path: string, tab: Tab): boolean {
   return isWithin(path, tab.path) || isWithin(path, tab.also ?? tab.path);

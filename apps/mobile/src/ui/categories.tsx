@@ -1,4 +1,4 @@
-import { categories, type Category } from '@seedha/domain';
+import { categories, categoryNames, type Category } from '@seedha/domain';
 import Baby from 'lucide-react-native/icons/baby';
 import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import Coffee from 'lucide-react-native/icons/coffee';
@@ -14,8 +14,9 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import Utensils from 'lucide-react-native/icons/utensils';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useLanguage } from '@/i18n';
 import { Badge } from './Badge';
-import type { Option } from './Chips';
+import { ChipGroup, type Option } from './Chips';
 import { IconTile, type IconType } from './Icon';
 import { useHue, type Hue } from './theme';
 
@@ -36,18 +37,38 @@ export const categoryLooks: Record<Category, { hue: Hue; icon: IconType }> = {
 };
 
 export function useCategoryOptions(): Option<Category>[] {
-  const { t } = useTranslation();
+  const language = useLanguage();
   return categories.map((value) => ({
     value,
-    label: t(`categories.${value}`),
+    label: categoryNames[value][language],
     icon: categoryLooks[value].icon,
   }));
 }
 
-export function CategoryBadge({ category }: { category: Category }): ReactNode {
+/** Filters a list by one category, or by none. */
+export function CategoryChips({
+  value,
+  onChange,
+}: {
+  value: Category | undefined;
+  onChange: (category: Category | undefined) => void;
+}): ReactNode {
   const { t } = useTranslation();
+  return (
+    <ChipGroup<Category | 'all'>
+      scroll
+      label={t('category')}
+      options={[{ value: 'all', label: t('allCategories') }, ...useCategoryOptions()]}
+      value={value ?? 'all'}
+      onChange={(category) => onChange(category === 'all' ? undefined : category)}
+    />
+  );
+}
+
+export function CategoryBadge({ category }: { category: Category }): ReactNode {
+  const language = useLanguage();
   const { hue, icon } = categoryLooks[category];
-  return <Badge label={t(`categories.${category}`)} icon={icon} tint={useHue(hue)} />;
+  return <Badge label={categoryNames[category][language]} icon={icon} tint={useHue(hue)} />;
 }
 
 export function CategoryTile({ category, size }: { category: Category; size?: number }): ReactNode {

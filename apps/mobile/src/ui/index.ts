@@ -23,6 +23,7 @@ export * from './OptionList';
 export * from './PagedList';
 export * from './Progress';
 export * from './Screen';
+export * from './SearchBox';
 export * from './Sheet';
 export * from './SplitView';
 export * from './States';

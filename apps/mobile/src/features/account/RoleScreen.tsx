@@ -9,6 +9,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { client } from '@/api';
+import { invitationCode } from '@/session/invitation';
 import {
   Button,
   CardChoiceField,
@@ -17,6 +18,7 @@ import {
   Heading,
   Point,
   Screen,
+  TextField,
   useRequestForm,
 } from '@/ui';
 import { SignOutButton } from './SignOutButton';
@@ -24,10 +26,11 @@ import { SignOutButton } from './SignOutButton';
 const roleIcons = { creator: Camera, brand: Store, agency: Building };
 
 export function RoleScreen(): ReactNode {
-  const { t } = useTranslation(['account', 'common']);
+  const { t } = useTranslation(['account', 'common', 'referrals']);
+  const invitation = invitationCode();
   const { control, submit, isSending } = useRequestForm({
     schema: chooseRoleRequest,
-    defaultValues: { consent: false, adult: false },
+    defaultValues: { consent: false, adult: false, referralCode: invitation ?? '' },
     send: (body) => client.PUT('/me/role', { body }),
   });
   const roles = userRoles.map((role) => ({
@@ -44,6 +47,15 @@ export function RoleScreen(): ReactNode {
       footer={<Button label={t('common:continue')} loading={isSending} onPress={submit} />}
     >
       <CardChoiceField control={control} name="role" label={t('role.label')} options={roles} />
+      <TextField
+        control={control}
+        name="referralCode"
+        label={t('referrals:field.label')}
+        hint={t(invitation ? 'referrals:field.filled' : 'referrals:field.hint')}
+        optional
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
       <Column gap="sm">
         <Heading variant="label">{t('role.noticeTitle')}</Heading>
         <Point icon={Smartphone}>{t('role.notice.phone')}</Point>

@@ -19,6 +19,7 @@ import {
   Tabs,
   Text,
   useIsRoomy,
+  useIsWide,
   itemsOf,
 } from '@/ui';
 import { InvoiceRow } from './InvoiceRow';
@@ -64,10 +65,12 @@ function PayAll({ query, unpaid }: Invoices): ReactNode {
 
 export function BillingScreen(): ReactNode {
   const { t } = useTranslation('billing');
+  const brand = useBrand();
+  const hasRail = useIsWide();
   const hasTable = useIsRoomy();
   const params = useLocalSearchParams<{ tab?: string }>();
   const tab = invoiceTabs.find((known) => known === params.tab) ?? 'all';
-  const { query, unpaid } = useInvoices(useBrand().id, tab);
+  const { query, unpaid } = useInvoices(brand.id, tab);
   const checkout = useCheckout();
 
   const header = (
@@ -97,7 +100,13 @@ export function BillingScreen(): ReactNode {
   );
 
   return (
-    <Screen title={t('title')} width="full" scroll={hasTable}>
+    <Screen
+      title={t('title')}
+      subtitle={hasRail ? undefined : brand.name}
+      back={hasRail ? undefined : appPaths.brandDeals}
+      width="full"
+      scroll={hasTable}
+    >
       {hasTable ? (
         <Column>
           {header}

@@ -19,6 +19,7 @@ import {
 import { ApplicationBadge } from './ApplicationBadge';
 import { useApplyBlockReason } from './applyBlock';
 import { ApplySheet } from './ApplySheet';
+import { FitLine } from './FitLine';
 import { Reward } from './terms';
 
 const soonDays = 2;
@@ -74,6 +75,7 @@ export function CampaignCard({ campaign, onSelect, selected }: CampaignCardProps
             {campaign.deliverables.join(' · ')}
           </Text>
         </Column>
+        <FitLine campaign={campaign} />
       </Touchable>
       <Divider />
       <Column gap="xs" style={styles.footer}>

@@ -1,4 +1,4 @@
-import { appPaths } from '@seedha/api';
+import { appPaths, searchText } from '@seedha/api';
 import { campaignTypes, categories } from '@seedha/domain';
 import { router, useLocalSearchParams, usePathname } from 'expo-router';
 import Megaphone from 'lucide-react-native/icons/megaphone';
@@ -28,8 +28,9 @@ export function FeedScreen(): ReactNode {
   const isWide = useIsWide();
   const gutter = useGutter();
   const path = usePathname();
-  const address = useLocalSearchParams<{ category?: string; type?: string; campaignId?: string }>();
+  const address = useLocalSearchParams<Partial<Record<keyof Filters | 'campaignId', string>>>();
   const filters: Filters = {
+    q: searchText.min(1).safeParse(address.q).data,
     category: categories.find((category) => category === address.category),
     type: campaignTypes.find((type) => type === address.type),
   };
@@ -40,16 +41,19 @@ export function FeedScreen(): ReactNode {
     if (path === appPaths.feed) router.setParams({ ...next, campaignId: undefined });
     else router.replace({ pathname: appPaths.feed, params: { ...next } });
   };
-  const filterBar = <FeedFilters filters={filters} onChange={setFilters} />;
+  // Leaving a campaign's own address would take the keyboard away in the middle of a word.
+  const search = (q: string | undefined): void =>
+    path === appPaths.feed ? setFilters({ ...filters, q }) : router.setParams({ q });
+  const filterBar = <FeedFilters filters={filters} onChange={setFilters} onSearch={search} />;
 
   const empty =
-    (filters.category ?? filters.type) ? (
+    (filters.q ?? filters.category ?? filters.type) ? (
       <EmptyState
         icon={SearchX}
         title={t('filters.noMatch')}
         action={{
           label: t('filters.clear'),
-          onPress: () => setFilters({ category: undefined, type: undefined }),
+          onPress: () => setFilters({ q: undefined, category: undefined, type: undefined }),
         }}
       />
     ) : (

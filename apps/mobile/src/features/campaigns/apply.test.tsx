@@ -22,6 +22,7 @@ const campaign = {
   slots: 3,
   slotsTaken: 1,
   termsVersion: 2,
+  fit: [],
   applyBlock: null,
   applicationStatus: null,
   application: null,

@@ -1,11 +1,12 @@
 import type { Schemas } from '@seedha/api';
-import { cityName, formatCount } from '@seedha/domain';
+import { cityName } from '@seedha/domain';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Divider } from 'react-native-paper';
 import { useLanguage } from '@/i18n';
 import { Avatar, Badge, Card, CategoryBadge, Column, Heading, Row, Text } from '@/ui';
+import { useCreatorFigures } from './useCreatorFigures';
 
 function Figure({ label, value }: { label: string; value: string }): ReactNode {
   return (
@@ -18,10 +19,15 @@ function Figure({ label, value }: { label: string; value: string }): ReactNode {
   );
 }
 
-/** The creator's own profile, much as a brand sees it. */
-export function CreatorSummary({ creator }: { creator: Schemas['OwnCreatorProfile'] }): ReactNode {
+/** The top of a creator's profile, for her and for a brand. */
+export function CreatorSummary({
+  creator,
+}: {
+  creator: Schemas['OwnCreatorProfile' | 'CreatorProfile'];
+}): ReactNode {
   const { t } = useTranslation('creatorProfile');
   const city = cityName(creator.city, useLanguage());
+  const figures = useCreatorFigures();
   const isVerified = creator.verification === 'verified';
   return (
     <Card>
@@ -49,15 +55,9 @@ export function CreatorSummary({ creator }: { creator: Schemas['OwnCreatorProfil
         <>
           <Divider />
           <Row align="flex-start">
-            <Figure label={t('followers')} value={formatCount(creator.followers)} />
-            <Figure
-              label={t('engagement')}
-              value={
-                creator.engagementPercent === null
-                  ? t('noEngagement')
-                  : `${creator.engagementPercent.toFixed(1)}%`
-              }
-            />
+            {figures.map(({ title, of }) => (
+              <Figure key={title} label={title} value={of(creator)} />
+            ))}
           </Row>
         </>
       )}

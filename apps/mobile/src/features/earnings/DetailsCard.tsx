@@ -8,13 +8,20 @@ import { Button, Card, Column, IconTile, Notice, Row, space, Text } from '@/ui';
 import { earningsPaths } from './paths';
 import { payoutState } from './PayoutParts';
 
-const edit = (): void => router.push(earningsPaths.details);
+interface DetailsCardProps {
+  earnings: Schemas['Earnings'];
+  editPath?: string;
+}
 
 /** Where the money goes, or the request to say so. */
-export function DetailsCard({ earnings }: { earnings: Schemas['Earnings'] }): ReactNode {
+export function DetailsCard({
+  earnings,
+  editPath = earningsPaths.details,
+}: DetailsCardProps): ReactNode {
   const { t } = useTranslation('earnings', { keyPrefix: 'details' });
   const dates = useDates();
   const { payoutDetails: details, items } = earnings;
+  const edit = (): void => router.push(editPath);
   const wasRefused = items.some((payout) => payoutState(payout) === 'returned');
   return (
     <Card accessibilityLabel={t('title')}>

@@ -10,9 +10,12 @@ import { DetailsFields } from './DetailsFields';
 import { detailsForm, saveDetails, type TypedDetails } from './payoutDetails';
 import { useEarnings } from './useEarnings';
 
-const frame = { back: appPaths.earnings, width: 'form' } as const;
+interface DetailsFormProps {
+  saved: Schemas['Earnings']['payoutDetails'];
+  back: string;
+}
 
-function DetailsForm({ saved }: { saved: Schemas['Earnings']['payoutDetails'] }): ReactNode {
+function DetailsForm({ saved, back }: DetailsFormProps): ReactNode {
   const { t } = useTranslation(['earnings', 'common']);
   const isOnline = useIsOnline();
   // Fixed at the start, so that saving first details does not turn this into the form for a change.
@@ -29,7 +32,7 @@ function DetailsForm({ saved }: { saved: Schemas['Earnings']['payoutDetails'] })
   const finish = (): void => {
     setToConfirm(undefined);
     showToast(t('form.saved'));
-    goBack(appPaths.earnings);
+    goBack(back);
   };
   const form = useRequestForm({
     schema: detailsForm,
@@ -48,7 +51,8 @@ function DetailsForm({ saved }: { saved: Schemas['Earnings']['payoutDetails'] })
 
   return (
     <Screen
-      {...frame}
+      back={back}
+      width="form"
       title={t('details.title')}
       footer={
         <Button
@@ -81,12 +85,12 @@ function DetailsForm({ saved }: { saved: Schemas['Earnings']['payoutDetails'] })
   );
 }
 
-export function DetailsScreen(): ReactNode {
+export function DetailsScreen({ back = appPaths.earnings }: { back?: string }): ReactNode {
   const { t } = useTranslation('earnings');
   const { payouts, summary } = useEarnings();
-  if (summary) return <DetailsForm saved={summary.payoutDetails} />;
+  if (summary) return <DetailsForm saved={summary.payoutDetails} back={back} />;
   return (
-    <Screen {...frame} title={t('details.title')}>
+    <Screen back={back} width="form" title={t('details.title')}>
       <QueryState query={payouts}>{() => null}</QueryState>
     </Screen>
   );

@@ -59,7 +59,7 @@ export function PayoutAmount({ payout: { amountPaise, status } }: PayoutProps): 
 }
 
 /** Where the money went, or why it waits. */
-export function PayoutStatus({ payout }: PayoutProps): ReactNode {
+export function PayoutStatus({ payout }: { payout: Schemas['Payout'] }): ReactNode {
   const { t } = useTranslation('earnings');
   const { destination, utr, sentAt, createdAt } = payout;
   const day = useDates().day(sentAt ?? createdAt);

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { MoneyLinks } from '@/features/profile/MoneyLinks';
 import { openTab } from '@/platform/navigation';
 import {
   Button,
@@ -32,14 +33,20 @@ export function HomeLayout({
   campaigns,
   isNew,
 }: HomeLayoutProps): ReactNode {
+  const side = (
+    <Column>
+      {figures}
+      <MoneyLinks />
+    </Column>
+  );
   if (!useIsRoomy()) {
     return (
       <Column gap="xl">
         {first}
         {prompt}
-        {!isNew && figures}
+        {!isNew && side}
         {campaigns}
-        {isNew && figures}
+        {isNew && side}
       </Column>
     );
   }
@@ -51,7 +58,7 @@ export function HomeLayout({
         {campaigns}
       </Column>
       <Column gap="xl" style={styles.side}>
-        {figures}
+        {side}
       </Column>
     </Row>
   );

@@ -7,6 +7,7 @@ import { BrandOverview } from '@/features/brandProfile/BrandOverview';
 import { CreatorOverview } from '@/features/creatorProfile/CreatorOverview';
 import { useMe, useSide } from '@/session';
 import { Column, Screen, Text } from '@/ui';
+import { MoneyLinks } from './MoneyLinks';
 import { Settings } from './Settings';
 
 export function ProfileScreen(): ReactNode {
@@ -15,6 +16,7 @@ export function ProfileScreen(): ReactNode {
   return (
     <Screen title={t('profile.title')} back={appPaths.home} width="form">
       {useSide() === 'creator' ? <CreatorOverview /> : <BrandOverview />}
+      <MoneyLinks />
       <Settings />
       <Column gap="sm">
         <SignOutButton />

@@ -55,12 +55,12 @@ test('a creator who opens a brand’s screen lands on Home', async () => {
 test('the tabs and the switcher work with several brands', async () => {
   const other = { ...brand, id: '00000000-0000-4000-8000-000000000003', name: 'Neel Denim' };
   const { user, path } = await renderApp({ me: { ...brandMe, workspaces: [brand, other] } });
-  await user.press(await screen.findByRole('link', { name: 'Billing' }));
+  await user.press(await screen.findByRole('link', { name: 'Deals' }));
   await user.press(await screen.findByRole('button', { name: 'Switch brand, now Kesar Chai' }));
   await user.press(screen.getByRole('radio', { name: 'Neel Denim' }));
 
   expect(
     await screen.findByRole('button', { name: 'Switch brand, now Neel Denim' }),
   ).toBeOnTheScreen();
-  expect(path()).toBe('/billing');
+  expect(path()).toBe('/brand/deals');
 });

@@ -1,5 +1,6 @@
 export const billing = {
   title: 'Billing',
+  openHint: 'Invoices and payments',
   invoices: 'Invoices',
   pay: 'Pay {{amount}}',
   payInvoice: 'Pay {{amount}} for {{number}}',

@@ -21,10 +21,10 @@ export const campaigns = {
   noCut: 'You get the full amount. We take no cut.',
   brief: 'Brief',
   deliverables: 'Deliverables',
+  fit: 'Matches you: {{reasons}}',
   filters: {
-    category: 'Category',
+    search: 'Search campaigns',
     type: 'Type',
-    allCategories: 'All categories',
     allTypes: 'All',
     noMatch: 'No campaigns match; clear filters',
     clear: 'Clear filters',

@@ -3,6 +3,7 @@ import type { Translation } from '../translation';
 
 export const billing: Translation<typeof english> = {
   title: 'बिलिंग',
+  openHint: 'इनवॉइस और पेमेंट',
   invoices: 'इनवॉइस',
   pay: '{{amount}} का पेमेंट करें',
   payInvoice: '{{number}} के लिए {{amount}} का पेमेंट करें',

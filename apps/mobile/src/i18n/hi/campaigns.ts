@@ -24,10 +24,10 @@ export const campaigns: Translation<typeof english> = {
   noCut: 'पूरी रकम आपको मिलेगी। हम कुछ नहीं काटते।',
   brief: 'ब्रीफ़',
   deliverables: 'क्या बनाना है',
+  fit: 'आपके लिए: {{reasons}}',
   filters: {
-    category: 'कैटेगरी',
+    search: 'कैंपेन खोजें',
     type: 'प्रकार',
-    allCategories: 'सभी कैटेगरी',
     allTypes: 'सभी',
     noMatch: 'कोई कैंपेन नहीं मिला; फ़िल्टर हटाएँ',
     clear: 'फ़िल्टर हटाएँ',

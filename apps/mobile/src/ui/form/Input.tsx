@@ -18,6 +18,8 @@ export interface InputProps extends TextInputProps {
   label: string;
   /** Fixed text before what is typed, such as `+91`. */
   prefix?: string;
+  leading?: ReactNode;
+  trailing?: ReactNode;
   invalid?: boolean;
   ref?: Ref<TextInput>;
 }
@@ -26,6 +28,8 @@ export interface InputProps extends TextInputProps {
 export function Input({
   label,
   prefix,
+  leading,
+  trailing,
   invalid = false,
   style,
   onFocus,
@@ -36,6 +40,7 @@ export function Input({
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View style={useInputFrame(invalid, isFocused)}>
+      {leading}
       {prefix ? (
         <Text variant="strong" tone="muted" style={styles.prefix}>
           {prefix}
@@ -57,6 +62,7 @@ export function Input({
         style={[styles.input, rest.multiline && styles.multiline, { color: colors.ink }, style]}
         {...rest}
       />
+      {trailing}
     </View>
   );
 }

@@ -26,7 +26,7 @@ export function describeProblem({ code, limit = 0 }: FieldProblem): string {
 }
 
 /** Checks with the request's schema, but passes on the values as typed: the server parses them too. */
-function resolverFor<Values extends FieldValues>(
+export function resolverFor<Values extends FieldValues>(
   schema: z.ZodType<unknown, Values>,
 ): Resolver<Values> {
   return (values) => {

@@ -1,10 +1,12 @@
 import type { Schemas } from '@seedha/api';
-import { formatCount, formatRupees, type CampaignType } from '@seedha/domain';
+import { formatRupees, type CampaignType } from '@seedha/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MessageButton } from '@/features/chat';
+import { CreatorLine } from '@/features/creatorProfile/CreatorLine';
+import { useCreatorFigures } from '@/features/creatorProfile/useCreatorFigures';
 import { Card, Column, DataTable, Row, Text, type PagedQuery } from '@/ui';
-import { ApplicantMoves, CreatorLine, type ApplicantMovesProps } from './parts';
+import { ApplicantMoves, type ApplicantMovesProps } from './parts';
 
 type Applicant = Schemas['Applicant'];
 
@@ -15,16 +17,12 @@ interface Figure {
 
 /** What a brand compares applicants by. */
 function useFigures(type: CampaignType): Figure[] {
-  const { t } = useTranslation(['brandCampaigns', 'campaigns', 'creatorProfile']);
+  const { t } = useTranslation(['brandCampaigns', 'campaigns']);
   return [
-    { title: t('creatorProfile:followers'), of: ({ creator }) => formatCount(creator.followers) },
-    {
-      title: t('creatorProfile:engagement'),
-      of: ({ creator: { engagementPercent } }) =>
-        engagementPercent === null
-          ? t('creatorProfile:noEngagement')
-          : `${engagementPercent.toFixed(1)}%`,
-    },
+    ...useCreatorFigures().map(({ title, of }): Figure => ({
+      title,
+      of: ({ creator }) => of(creator),
+    })),
     {
       title: t(type === 'open' ? 'inbox.quote' : 'inbox.amount'),
       of: ({ offer }) =>

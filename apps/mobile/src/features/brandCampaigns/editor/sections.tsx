@@ -32,7 +32,7 @@ interface SectionProps {
 const typeIcons = { paid: IndianRupee, barter: Gift, open: Tag };
 
 export function WorkSection({ control }: SectionProps): ReactNode {
-  const { t } = useTranslation(['brandCampaigns', 'campaigns']);
+  const { t } = useTranslation(['brandCampaigns', 'campaigns', 'common']);
   return (
     <Section title={t('editor.work')}>
       <TextField
@@ -44,7 +44,7 @@ export function WorkSection({ control }: SectionProps): ReactNode {
       <SelectField
         control={control}
         name="category"
-        label={t('campaigns:filters.category')}
+        label={t('common:category')}
         options={useCategoryOptions()}
       />
       <TextField

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { api } from '@/api';
 import { InvoiceCard } from '@/features/billing';
 import { MessageButton } from '@/features/chat';
+import { CreatorLine } from '@/features/creatorProfile/CreatorLine';
 import { useDates } from '@/i18n';
 import { useSide } from '@/session';
 import { Card, Column, QueryState, Row, Screen, Section, Text, useIsWide } from '@/ui';
@@ -60,6 +61,11 @@ function DealBody({ deal }: DealProps): ReactNode {
       {deal.invoice && <InvoiceCard invoice={deal.invoice} />}
     </>
   );
+  const creator = deal.viewer === 'brand' && (
+    <Card>
+      <CreatorLine creator={deal.creator} chevron />
+    </Card>
+  );
   const terms = <Terms deal={deal} />;
   const history = <History deal={deal} />;
   const cancel = deal.moves.includes('cancel') && <CancelDeal deal={deal} />;
@@ -68,6 +74,7 @@ function DealBody({ deal }: DealProps): ReactNode {
     return (
       <>
         {work}
+        {creator}
         {money}
         {terms}
         {history}
@@ -84,6 +91,7 @@ function DealBody({ deal }: DealProps): ReactNode {
         {history}
       </Column>
       <Column gap="xl" style={{ width: 380, maxWidth: '45%' }}>
+        {creator}
         {money}
         {hasDraft && terms}
         {cancel}

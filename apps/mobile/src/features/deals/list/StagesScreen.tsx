@@ -3,6 +3,7 @@ import type { Side } from '@seedha/domain';
 import Handshake from 'lucide-react-native/icons/handshake';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { BillingIcon } from '@/features/billing';
 import { openTab } from '@/platform/navigation';
 import { EmptyState, PagedList, Screen, Tabs, useIsWide, type PagedQuery } from '@/ui';
 import type { Entry } from './entries';
@@ -57,7 +58,7 @@ export function StagesScreen<Item>({
       <EntryTable label={title} viewer={viewer} query={entries} empty={empty} />
     </Screen>
   ) : (
-    <Screen title={title} scroll={false}>
+    <Screen title={title} scroll={false} actions={viewer === 'brand' && <BillingIcon />}>
       <PagedList
         query={entries}
         header={tabBar}

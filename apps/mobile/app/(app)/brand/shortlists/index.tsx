@@ -1,0 +1,1 @@
+export { ShortlistsScreen as default } from '@/features/discovery/shortlists/ShortlistsScreen';

@@ -1,0 +1,1 @@
+export { RewardDetailsScreen as default } from '@/features/referrals/RewardDetails';

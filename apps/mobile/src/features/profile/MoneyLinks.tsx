@@ -1,0 +1,17 @@
+import type { ReactNode } from 'react';
+import { BillingRow } from '@/features/billing';
+import { InviteRow } from '@/features/referrals';
+import { useSide } from '@/session';
+import { ListCard, useIsWide } from '@/ui';
+
+/** The screens about money that have no tab. Home and Profile both show it. */
+export function MoneyLinks(): ReactNode {
+  const isBrand = useSide() === 'brand';
+  const hasRail = useIsWide();
+  return (
+    <ListCard>
+      {isBrand && !hasRail && <BillingRow />}
+      <InviteRow />
+    </ListCard>
+  );
+}

@@ -1,0 +1,1 @@
+export { InviteRow } from './InviteRow';

@@ -1,0 +1,36 @@
+export const referrals = {
+  title: 'Refer and earn',
+  openHint: 'Invite creators and brands, and get a cash reward',
+  earn: 'Earn {{reward}}',
+  earnWhen: 'For every friend who joins and finishes a paid deal.',
+  yourCode: 'Your code',
+  copy: 'Copy code',
+  copied: 'Code copied',
+  share: 'Share invitation',
+  invitation:
+    'Join me on {{product}}, where creators and brands deal directly and creators keep every rupee. My code is {{code}}: {{link}}',
+  invitationCopied: 'Invitation copied. Paste it into a message.',
+  copyFailed: 'That didn’t work here. Select the code and copy it.',
+  how: {
+    title: 'How it works',
+    join: 'A creator or brand joins with your link or code.',
+    deal: 'They finish their first paid deal. Barter doesn’t count.',
+    reward: 'We check it and send {{reward}} to your UPI ID or bank account.',
+  },
+  invited: 'People you invited',
+  nobody: 'Nobody has joined yet',
+  nobodyHint: 'Share your invitation. Whoever joins with it appears here.',
+  unnamed: 'New member',
+  joinedOn: 'Here since {{day}}',
+  reward: 'Reward',
+  states: {
+    joined: { label: 'Joined', why: 'No paid deal yet.' },
+    qualified: { label: 'Being checked', why: 'Their first paid deal is done.' },
+    declined: { label: 'No reward', why: 'It did not pass our check.' },
+  },
+  field: {
+    label: 'Referral code',
+    hint: 'If a friend invited you.',
+    filled: 'From your invitation link.',
+  },
+} as const;
