@@ -23,6 +23,10 @@
       #root {
         display: flex;
       }
+      /* On a slow link, the mark shows until the app has something to draw. */
+      #root:empty {
+        background: url('/icons/192.png') center / 72px no-repeat;
+      }
       :focus-visible:not(input, textarea) {
         outline: 2px solid #7b6ff0;
         outline-offset: -2px;
