@@ -54,6 +54,7 @@ interface Disk {
   restore: () => Promise<void>;
   save: (query: Query) => Promise<void>;
   remove: (query: Query) => Promise<void>;
+  empty: () => Promise<void>;
 }
 
 /** Each reply has a key of its own, so a save is small and tabs do not write over each other. */
@@ -68,6 +69,7 @@ function diskOf(accountId: string): Disk {
     restore: () => persister.restoreQueries(queryClient),
     save: persister.persistQuery,
     remove: (query) => storage.removeItem(keyOf(query.queryHash)),
+    empty: persister.removeQueries,
   };
 }
 
@@ -98,4 +100,8 @@ export async function openDiskCache(): Promise<void> {
   if (!session.get()) return queryClient.clear();
   disk = opening;
   await queryClient.invalidateQueries({ refetchType: 'none' });
+}
+
+export async function emptyDiskCache(): Promise<void> {
+  await disk?.empty().catch(ignore);
 }

@@ -109,6 +109,21 @@ test('what the server no longer allows leaves the screen and the disk', async ()
   expect(await screen.findByText('Not saved on this device')).toBeOnTheScreen();
 });
 
+test('a saved reply that crashes the app does not trap anyone', async () => {
+  await visitOnline();
+  const key = (await AsyncStorage.getAllKeys()).find((name) => name.includes('"/me"'));
+  const saved = await AsyncStorage.getItem(key);
+  await AsyncStorage.setItem(key, saved.replace('"account":', '"renamed":'));
+  const log = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  const server = { listNotifications: inbox('You were paid') };
+  const { user } = await relaunchApp({ at, me: creatorMe, server });
+  await screen.findByText('Something went wrong');
+  log.mockRestore();
+
+  await user.press(screen.getByRole('button', { name: 'Retry' }));
+  expect(await screen.findByText('You were paid')).toBeOnTheScreen();
+});
+
 test('an offline sign-out empties the device, and reaches the server after a restart', async () => {
   await visitOnline();
   const { user, path } = await relaunchApp({

@@ -4,7 +4,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { queryClient } from '@/api';
-import { openDiskCache } from '@/api/diskCache';
+import { emptyDiskCache, openDiskCache } from '@/api/diskCache';
 import { watchAppAndNetwork } from '@/api/online';
 import { loadSession } from '@/api/session';
 import { useOwedSignOut } from '@/api/signOut';
@@ -42,6 +42,8 @@ export function App(): ReactNode {
 
 export function Crashed({ retry }: ErrorBoundaryProps): ReactNode {
   const { t } = useTranslation();
+  // If a saved reply is the cause, it would crash every start until it expired.
+  const startAfresh = (): void => void emptyDiskCache().then(retry);
   return (
     <ThemeProvider>
       <Column grow justify="center">
@@ -50,7 +52,7 @@ export function Crashed({ retry }: ErrorBoundaryProps): ReactNode {
           tone="danger"
           title={t('crashed.title')}
           message={t('crashed.message')}
-          action={{ label: t('retry'), onPress: () => void retry() }}
+          action={{ label: t('retry'), onPress: startAfresh }}
         />
       </Column>
     </ThemeProvider>
