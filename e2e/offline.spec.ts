@@ -9,6 +9,7 @@ import { writeServiceWorker } from '../scripts/build/service-worker';
 import { freePort, LOOPBACK } from '../scripts/support/free-port';
 import { expectAccessible } from './support/accessibility';
 import { installed, NO_NETWORK, untilInstalled } from './support/offline';
+import { userState } from './support/signed-in';
 import { expect, randomPhone, readCode, test } from './support/test';
 
 const button = (scope, name: string) => scope.getByRole('button', { name, exact: true });
@@ -127,6 +128,22 @@ test('a repeat visit draws before the server answers, and a lost server is found
   await page.unrouteAll({ behavior: 'wait' });
   await expect(banner(page)).toBeHidden({ timeout: 45_000 });
   await expect(page.getByText('Show the jar sooner.').first()).toBeVisible();
+});
+
+test('a link stays in the address bar while a first visit waits for the server', async ({
+  actors,
+  newPage,
+  browserErrors,
+}) => {
+  browserErrors.allow(/ERR_CONNECTION_REFUSED/);
+  const page = await newPage({ storageState: userState(await actors.creator()) });
+  await page.route(`**${API_PREFIX}/me`, (route) => route.abort('connectionrefused'));
+  await page.goto(appPaths.work);
+  await expect(button(page, 'Retry')).toBeVisible();
+
+  await page.unrouteAll();
+  await page.reload();
+  await expect(heading(page, 'My work')).toBeVisible();
 });
 
 test('after an offline sign-out, no tab and no next account sees anything of the last', async ({

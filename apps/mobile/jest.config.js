@@ -23,7 +23,4 @@ module.exports = {
   projects: [project('android'), project('ios')],
   testTimeout: 60_000,
   maxWorkers: 2,
-  // Each file leaves a copy of React Native behind. Past a gigabyte, a worker is slow to exit, and
-  // Jest takes that for a leak.
-  workerIdleMemoryLimit: '400MB',
 };

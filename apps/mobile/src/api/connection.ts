@@ -36,8 +36,8 @@ function report(reachable: boolean): void {
 
 /** One bad request proves little, so the banner waits for a second opinion. */
 async function check(): Promise<void> {
-  if (!hasNetwork) return report(false);
-  if (isChecking) return;
+  if (!hasNetwork) report(false);
+  if (!hasNetwork || isChecking) return;
   isChecking = true;
   const reply = await fetchWithin(checkTimeoutMs, new Request(serverUrl('/healthz'))).catch(
     () => undefined,

@@ -97,8 +97,9 @@ export async function openDiskCache(): Promise<void> {
   // Restoring looks like a fetch, which would write every reply back.
   disk = undefined;
   await opening?.restore().catch(ignore);
-  if (!session.get()) return queryClient.clear();
-  disk = opening;
+  // Another tab may have signed out meanwhile.
+  if (session.get()) disk = opening;
+  else queryClient.clear();
   await queryClient.invalidateQueries({ refetchType: 'none' });
 }
 

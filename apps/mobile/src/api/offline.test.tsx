@@ -61,6 +61,7 @@ test('reopened with no way to the server, it shows what it saved and recovers by
 
 test('one failed request does not raise the banner while the server answers', async () => {
   await renderApp({ at, me: creatorMe, server: { listNotifications: unreachable } });
+  await screen.findByRole('heading', { name: 'Notifications' });
   await wait(2_000);
 
   expect(await screen.findByText('Couldn’t load this')).toBeOnTheScreen();

@@ -110,4 +110,4 @@ const pushFor = (projectId: string): Push => ({
 const projectId = process.env.EXPO_PUBLIC_EAS_PROJECT_ID;
 
 /** Null in a build without an Expo project, which can get no token. */
-export const push: Push | null = projectId ? pushFor(projectId) : null;
+export const push = projectId ? pushFor(projectId) : null;

@@ -11,5 +11,8 @@ const values = new Map<string, unknown>();
 export const tabStorage: TabStorage = {
   keys: () => [...values.keys()],
   read: (key) => values.get(key) ?? null,
-  write: (key, value) => void (value === null ? values.delete(key) : values.set(key, value)),
+  write: (key, value) => {
+    if (value === null) values.delete(key);
+    else values.set(key, value);
+  },
 };

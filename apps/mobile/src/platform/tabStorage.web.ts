@@ -1,9 +1,9 @@
 import type { TabStorage } from './tabStorage';
 
 /** A browser may block storage or have it full. The app then merely forgets more. */
-function attempt<Result>(use: (storage: Storage) => Result): Result | null {
+function attempt<Result>(work: (storage: Storage) => Result): Result | null {
   try {
-    return use(window.sessionStorage);
+    return work(window.sessionStorage);
   } catch {
     return null;
   }

@@ -3,7 +3,7 @@ import { Redirect, usePathname, useUnstableGlobalHref } from 'expo-router';
 import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
-import { api } from '@/api';
+import { api, queryClient } from '@/api';
 import { session } from '@/api/session';
 import { useStore } from '@/lib/store';
 import { Column, QueryState, useColors } from '@/ui';
@@ -34,6 +34,27 @@ function WithMe({ children }: PropsWithChildren): ReactNode {
         {() => null}
       </QueryState>
     </Column>
+  );
+}
+
+function OnMount({ run }: { run: () => void }): ReactNode {
+  useEffect(run, [run]);
+  return null;
+}
+
+/**
+ * Holds the router back at launch. Started any sooner, it would show `/` in the address bar until
+ * the account arrived, and a reload in that time would lose the link.
+ */
+export function AfterAccountLoads({ children }: PropsWithChildren): ReactNode {
+  const isSignedIn = useIsSignedIn();
+  const [hasStarted, setHasStarted] = useState(() => !!queryClient.getQueryData(['get', '/me']));
+  if (!hasStarted && !isSignedIn) setHasStarted(true);
+  if (hasStarted) return children;
+  return (
+    <WithMe>
+      <OnMount run={() => setHasStarted(true)} />
+    </WithMe>
   );
 }
 

@@ -11,6 +11,7 @@ import { useOwedSignOut } from '@/api/signOut';
 import { loadPreferences } from '@/lib/preferences';
 import { Navigator } from '@/platform/navigation';
 import { watchReleases } from '@/platform/release';
+import { AfterAccountLoads } from '@/session/guards';
 import { Column, EmptyState, ToastHost } from '@/ui';
 import { ThemeProvider } from '@/ui/theme/ThemeProvider';
 
@@ -33,7 +34,9 @@ export function App(): ReactNode {
   return (
     <QueryClientProvider client={queryClient}>
       <ThemeProvider>
-        <Navigator />
+        <AfterAccountLoads>
+          <Navigator />
+        </AfterAccountLoads>
         <ToastHost />
       </ThemeProvider>
     </QueryClientProvider>

@@ -29,7 +29,7 @@ export const common = {
   needsConnection: 'Go online to do this',
   notSaved: {
     title: 'Not saved on this device',
-    message: 'This will open as soon as you are back online.',
+    message: 'It will open when you are back online.',
   },
   release: { ready: 'A new version is ready', update: 'Update' },
   openInBrowser: 'Open in the browser instead',
