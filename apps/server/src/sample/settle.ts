@@ -14,7 +14,7 @@ async function discardUnfinishedLoad(db: Db): Promise<void> {
     db,
     `
     alter table ledger disable trigger append_only;
-    truncate users, invoice_counters, rate_limits, codes cascade;
+    truncate users, instagram_first_holders, invoice_counters, rate_limits, codes cascade;
     alter table ledger enable trigger append_only;
     if to_regclass('pgboss.job') is not null then delete from pgboss.job; end if;`,
   );
