@@ -100,3 +100,17 @@ test('local mode refuses a live database, without migrating it first', async () 
     ),
   });
 });
+
+test('`audit` passes sound books, and exits non-zero naming a difference', async () => {
+  expect(await seedha(['audit'])).toEqual({
+    exitCode: 0,
+    printed: expect.stringMatching(/The books agree\.$/),
+  });
+  await inDatabase((db) => sql`insert into invoice_counters values ('INV', 2026, 1)`.execute(db));
+  expect(await seedha(['audit'])).toEqual({
+    exitCode: 1,
+    printed: expect.stringMatching(
+      /INV number 1 of the year from April 2026 is missing\n.*1 difference\.$/,
+    ),
+  });
+});

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { expect } from 'vitest';
 import { PaymentGateway } from '../../src/features/billing';
+import { auditBooks } from '../../src/features/books';
 import { as } from './calls';
 
 export const orderOf = ({ checkoutUrl }) => new URL(checkoutUrl).pathname.split('/').pop();
@@ -63,4 +64,5 @@ export async function expectBooksToAgree(world) {
     world.db,
   );
   expect(held.gap).toBe(0);
+  expect((await auditBooks(world.db)).differences).toEqual([]);
 }

@@ -1,23 +1,11 @@
 import { gstr1Files, gstr1Tables, taxFlags } from '@seedha/domain';
 import { z } from 'zod';
 import { invoiceFilters } from '../requests/billing';
-import { taxDetailsRequest } from '../requests/books';
+import { taxDetailsRequest, taxMonth as month, taxYear as year } from '../requests/books';
 import { fileUrl, pageOf, paise, rankedPageQuery, uuid } from './common';
 import { endpoints } from './endpoint';
 
 const download = z.object({ url: fileUrl, fileName: z.string() });
-
-const month = z
-  .string()
-  .regex(/^2\d{3}-(0[1-9]|1[0-2])$/)
-  .describe('YYYY-MM, in India.');
-
-const year = z.coerce
-  .number()
-  .int()
-  .min(2000)
-  .max(2999)
-  .describe('The year in which the April-to-March year began.');
 
 const taxDetails = z.object({
   legalName: z.string().nullable(),

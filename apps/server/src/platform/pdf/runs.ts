@@ -10,6 +10,9 @@ const DEVANAGARI = /[\p{Script=Devanagari}।॥]/u;
 /** The two joiners are left in, since they choose between Hindi letter forms. */
 const INVISIBLE = /(?!\p{Join_Control})\p{Default_Ignorable_Code_Point}/gu;
 
+/** Most text, and every amount. Splitting it into characters would be most of a long table's cost. */
+const PLAIN_LATIN = /^[ -~₹−]+$/;
+
 const segmenter = new Intl.Segmenter('hi');
 
 /** What a reader takes for one character, such as `त्रि` or an emoji. */
@@ -25,6 +28,7 @@ function faceFor(character: string, { latin, devanagari }: Family): Face | undef
 
 /** A font shapes a whole run by the rules of its first letter, so each script needs its own. */
 export function runsOf(text: string, family: Family): Run[] {
+  if (PLAIN_LATIN.test(text)) return [{ text, face: family.latin }];
   const runs: Run[] = [];
   for (const character of charactersOf(text.replace(INVISIBLE, ''))) {
     const face = faceFor(character, family);

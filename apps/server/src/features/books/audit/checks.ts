@@ -135,7 +135,7 @@ export const factChecks = [
 /** Each account's balance, with debits positive. */
 export const balances = /* sql */ `with ${expectedEntries},
 sides (account, records, ledger) as (
-  select account, paise * sign, 0
+  select account, coalesce(paise, 0) * sign, 0
   from expected, lateral (values (debit, 1), (credit, -1)) side (account, sign)
   union all
   select account::text, 0, amount_paise * sign

@@ -1,6 +1,6 @@
 /**
  * The ledger as it should be, worked out from the records alone. It shares no code with what posts
- * the real one, so a fault there shows up as a difference here.
+ * the real one, so a fault there shows up as a difference here. An amount of 0 or null expects no entry.
  */
 export const expectedEntries = /* sql */ `
 notes as (
@@ -12,7 +12,7 @@ notes as (
   join invoices on invoices.id = note.invoice_id
   left join settlements on settlements.invoice_id = note.invoice_id
 ),
-movements (subject, source_id, deal_id, payment_id, event, debit, credit, paise) as (
+expected (subject, source_id, deal_id, payment_id, event, debit, credit, paise) as (
   select 'Invoice ' || number, id, deal_id, null::uuid, movement.*
   from invoices, lateral (values
     ('invoice', 'receivable', 'payouts_due', subtotal_paise),
@@ -66,9 +66,8 @@ movements (subject, source_id, deal_id, payment_id, event, debit, credit, paise)
   union all
   select 'Payout ' || payouts.id, attempt.id, deal_id, null, movement.*
   from payout_attempts attempt join payouts on payouts.id = payout_id, lateral (values
-    ('payout', 'payouts_due', 'cash', amount_paise),
-    ('payout_reversal', 'cash', 'payouts_due', case when attempt.status = 'failed' then amount_paise end)
+    ('payout', 'payouts_due', 'cash', case when sent_at is not null then amount_paise end),
+    ('payout_reversal', 'cash', 'payouts_due',
+      case when sent_at is not null and attempt.status = 'failed' then amount_paise end)
   ) movement
-  where sent_at is not null
-),
-expected as (select * from movements where paise <> 0)`;
+)`;
