@@ -10,7 +10,7 @@ import {
   VisuallyHidden,
 } from '@mantine/core';
 import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useWords } from '../i18n';
 import { addressOf, useAddress } from '../shell/address';
 import { Icon } from '../ui/Icon';
@@ -59,6 +59,13 @@ export function Queue<Item extends { id: string }>({
   const showsList = isWide || !itemId || items.length === 0;
   const reload = (): void => void query.refetch();
 
+  // A link from another screen may lead to an item further down the queue.
+  const isLookingFor = Boolean(itemId) && !open && query.hasNextPage && !query.isError;
+  const { fetchNextPage, isFetching } = query;
+  useEffect(() => {
+    if (isLookingFor && !isFetching) void fetchNextPage();
+  }, [isLookingFor, isFetching, fetchNextPage, items.length]);
+
   async function moveOn(): Promise<void> {
     const following = items[items.findIndex((item) => item.id === openId) + 1];
     await query.refetch();
@@ -91,7 +98,7 @@ export function Queue<Item extends { id: string }>({
             renderRow={renderRow}
           />
         )}
-        {openId && (
+        {openId && !isLookingFor && (
           <QueueDetail key={openId} queueId={queueId}>
             {open && renderDetail(open, moveOn)}
           </QueueDetail>
