@@ -9,7 +9,10 @@ const runtimePackages = Object.keys(manifest.dependencies);
 export function serverBundle(folder: string): BuildOptions {
   return {
     cwd: repoRoot,
-    input: { cli: 'apps/server/src/cli/main.ts' },
+    input: {
+      cli: 'apps/server/src/cli/main.ts',
+      'workbook-reader': 'apps/server/src/platform/tables/workbook-reader.js',
+    },
     platform: 'node',
     tsconfig: join(repoRoot, 'apps/server/tsconfig.json'),
     transform: { target: 'node20' },

@@ -6,6 +6,7 @@ import { sql } from 'kysely';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { openEmbedded } from '../src/platform/database/embedded';
 import { claimInstallation } from '../src/platform/database/installation';
+import { expectedCredits, samplePath } from './support/statements';
 
 // Each command is a process of its own, which compiles the server and opens the database.
 vi.setConfig({ testTimeout: 180_000 });
@@ -69,6 +70,18 @@ test('`admin add` makes a number an admin once, however it is typed', async () =
   });
   const admins = await inDatabase((db) => db.selectFrom('admins').select('phone').execute());
   expect(admins).toEqual([{ phone: '+919876543210' }]);
+});
+
+test('`statement` prints the credits without a database, or says what is wrong', async () => {
+  const statement = (name, ...options) =>
+    seedha(['statement', samplePath(name), ...options], { DATABASE_URL: 'not a database' });
+  const { printed } = await statement('kotak.csv', '--json');
+  expect(JSON.parse(printed)).toEqual(expectedCredits['kotak.csv']);
+  expect((await statement('sbi.csv')).printed).toMatch(/^2026-12-18 +₹5,310.59 +635218024680/m);
+  expect(await statement('README.md')).toEqual({
+    exitCode: 1,
+    printed: expect.stringMatching(/^\S+README.md: No row names the columns\..*$/),
+  });
 });
 
 test('every faulty setting is named at once', async () => {

@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { writeFile } from 'node:fs/promises';
 import openapiTypes, { astToString, COMMENT_HEADER } from 'openapi-typescript';
+import ts from 'typescript';
 import { z } from 'zod';
 import { api, type Endpoint } from '../src/contract';
 import { openApiDocument } from '../src/openapi';
@@ -19,7 +20,11 @@ const shapes = Object.values(api)
     method === 'get' && access !== 'admin' && reply ? [`  '${path}': '${hashOf(reply)}',\n`] : [],
   );
 
-const types = await openapiTypes(JSON.stringify(openApiDocument()), { defaultNonNullable: false });
+const types = await openapiTypes(JSON.stringify(openApiDocument()), {
+  defaultNonNullable: false,
+  transform: ({ format }) =>
+    format === 'binary' ? ts.factory.createTypeReferenceNode('Blob') : undefined,
+});
 await write('openapi', COMMENT_HEADER + astToString(types));
 await write(
   'reply-shapes',

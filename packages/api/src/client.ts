@@ -15,6 +15,17 @@ export class ApiError extends Error {
   }
 }
 
+export const FILE_BODY_TYPE = 'application/octet-stream';
+
+/** The options of a call whose body is a file, which must not be turned into JSON. */
+export function fileBody(file: Blob): {
+  body: Blob;
+  bodySerializer: () => Blob;
+  headers: Record<string, string>;
+} {
+  return { body: file, bodySerializer: () => file, headers: { 'content-type': FILE_BODY_TYPE } };
+}
+
 export interface ApiClientOptions extends Omit<ClientOptions, 'baseUrl'> {
   origin: string;
   /** Left out in a browser, where the cookie signs requests. */

@@ -1,4 +1,5 @@
 import type { FieldProblem } from '@seedha/domain';
+import type { TableFault } from './table-faults';
 
 /** Every refusal: its stable code, its HTTP status, and a title for programmers. */
 export const errors = {
@@ -23,6 +24,7 @@ export const errors = {
   file_type_unsupported: [415, 'The file is not a supported image or video'],
   image_too_large: [413, 'The image has more than 50 megapixels'],
   upload_incomplete: [409, 'The upload has not finished'],
+  table_unreadable: [422, 'The table could not be read; `fault` says where and why'],
   file_link_expired: [403, 'The file address has expired'],
 
   instagram_personal_account: [422, 'Switch to a business or creator account and retry'],
@@ -71,6 +73,7 @@ export interface ProblemDetails {
   fields?: FieldProblem[];
   /** The bound that was crossed, in the unit of the thing refused (bytes for files). */
   limit?: number;
+  fault?: TableFault;
   triesLeft?: number;
   retryAfterSeconds?: number;
 }

@@ -11,6 +11,7 @@ export * from './requests/chat';
 export * from './requests/discovery';
 export * from './live';
 export * from './push';
+export * from './table-faults';
 export { replyShapes } from './generated/reply-shapes';
 export * from './requests/team';
 export * from './requests/transfers';

@@ -6,8 +6,10 @@ import {
   type ZodOpenApiPathsObject,
 } from 'zod-openapi';
 import { API_PREFIX } from './app-paths';
+import { FILE_BODY_TYPE } from './client';
 import { api, pathParameters, type Endpoint, type Endpoints } from './contract';
 import { errorCodes, type Problem } from './errors';
+import { tableFaultCauses } from './table-faults';
 
 const problem: z.ZodType<Problem> = z
   .object({
@@ -21,17 +23,35 @@ const problem: z.ZodType<Problem> = z
       )
       .optional(),
     limit: z.number().optional(),
+    fault: z
+      .object({
+        cause: z.enum(tableFaultCauses),
+        sheet: z.string().optional(),
+        line: z.int().optional(),
+        value: z.string().optional(),
+      })
+      .optional(),
     triesLeft: z.int().optional(),
     retryAfterSeconds: z.int().optional(),
   })
   .meta({ id: 'Problem' });
+
+function requestBody({ body, fileBytes }: Endpoint): ZodOpenApiOperationObject['requestBody'] {
+  if (!fileBytes)
+    return body && { required: true, content: { 'application/json': { schema: body } } };
+  return {
+    required: true,
+    description: `The file itself, of at most ${fileBytes} bytes.`,
+    content: { [FILE_BODY_TYPE]: { schema: { type: 'string', format: 'binary' } } },
+  };
+}
 
 function operation(
   feature: string,
   operationId: string,
   endpoint: Endpoint,
 ): ZodOpenApiOperationObject {
-  const { summary, access = 'user', query, body, reply } = endpoint;
+  const { summary, access = 'user', query, reply } = endpoint;
   const path = z.object(
     Object.fromEntries(pathParameters(endpoint).map((name) => [name, z.uuid()])),
   );
@@ -41,7 +61,7 @@ function operation(
     tags: [access === 'admin' ? 'admin' : feature],
     security: access === 'public' ? [] : [{ [access]: [] }],
     requestParams: query ? { path, query } : { path },
-    requestBody: body && { required: true, content: { 'application/json': { schema: body } } },
+    requestBody: requestBody(endpoint),
     responses: {
       ...(reply
         ? { 200: { description: 'Done', content: { 'application/json': { schema: reply } } } }

@@ -1,6 +1,7 @@
 import type { ErrorCode } from '@seedha/api';
 import { type InputProblem, product, type ReferralFlag } from '@seedha/domain';
 import { moneyEn } from './money';
+import { statementsEn } from './statements';
 
 export const en = {
   product: product.name as string,
@@ -80,6 +81,7 @@ export const en = {
     rejectedToast: (name: string): string => `Rejected ${name}`,
   },
   money: moneyEn,
+  statements: statementsEn,
   referrals: {
     title: 'Referrals',
     waiting: (count: string): string => `${count} waiting, oldest first`,

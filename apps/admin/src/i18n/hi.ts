@@ -1,6 +1,7 @@
 import { product } from '@seedha/domain';
 import type { Words } from './en';
 import { moneyHi } from './money';
+import { statementsHi } from './statements';
 
 /** Model-written. */
 export const hi: Words = {
@@ -81,6 +82,7 @@ export const hi: Words = {
     rejectedToast: (name): string => `${name} को नामंज़ूर किया`,
   },
   money: moneyHi,
+  statements: statementsHi,
   referrals: {
     title: 'रेफ़रल',
     waiting: (count): string => `${count} इंतज़ार में, सबसे पुराना पहले`,

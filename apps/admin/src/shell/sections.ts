@@ -5,6 +5,7 @@ import { RefundQueue } from '../money/RefundQueue';
 import { ShortPaymentQueue } from '../money/ShortPaymentQueue';
 import { TransferQueue } from '../money/TransferQueue';
 import { ReferralQueue } from '../referrals/ReferralQueue';
+import { StatementScreen } from '../statements/StatementScreen';
 import type { IconName } from '../ui/Icon';
 
 export const groups = ['review', 'money', 'records'] as const;
@@ -41,6 +42,13 @@ export const sections: [Section, ...Section[]] = [
     icon: 'bank',
     title: (words): string => words.money.transfers.title,
     Screen: TransferQueue,
+  },
+  {
+    id: 'statement',
+    group: 'money',
+    icon: 'statement',
+    title: (words): string => words.statements.title,
+    Screen: StatementScreen,
   },
   {
     id: 'short-payments',

@@ -16,6 +16,7 @@ const outlines = {
   refund: 'M4 9h10.5a5.5 5.5 0 0 1 0 11H8M9 4 4 9l5 5',
   search: 'M4 10.5a6.5 6.5 0 1 0 13 0 6.5 6.5 0 0 0-13 0Zm11.5 5L20 20',
   signOut: 'M10 4H4v16h6m0-8h11m-4-4 4 4-4 4',
+  statement: 'M5 3h9l5 5v13H5V3Zm9 0v5h5M9 13h6m-6 4h6',
   sun: 'M8 12a4 4 0 1 0 8 0 4 4 0 0 0-8 0Zm4-10v2m0 16v2M2 12h2m16 0h2M5 5l1.5 1.5m11 11L19 19M5 19l1.5-1.5m11-11L19 5',
 };
 

@@ -14,6 +14,14 @@ program
   .action(async (options: { empty?: boolean }) => (await import('./local')).runLocal(options));
 
 program
+  .command('statement <file>')
+  .description('print the credits in a bank statement (CSV, tab-separated or XLSX)')
+  .option('--json', 'print each credit’s date, paise and UTR as JSON')
+  .action(async (file: string, options: { json?: boolean }) =>
+    (await import('./statement')).runStatement(file, options),
+  );
+
+program
   .command('migrate')
   .description("bring the database's schema up to date")
   .action(async () => (await import('./operator-tasks')).runMigrations());

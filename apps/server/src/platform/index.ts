@@ -11,6 +11,7 @@ export {
 export { pagedBy, toPage, type Page, type PageRequest } from './database/paging';
 export { anyOf, opaque, query, rowCount, total } from './database/query';
 export { OpenTo, type Caller } from './http/access';
+export { readFileBody } from './http/file-body';
 export { Handles, parseIds, parseInput, type Call, type Reply, type ReplyOf } from './http/handles';
 export { toProblem } from './http/problem.filter';
 export { returnUrl, type ReturnTo } from './http/return-url';

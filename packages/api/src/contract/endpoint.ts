@@ -12,6 +12,8 @@ export interface Endpoint {
   access?: Access;
   query?: z.ZodObject;
   body?: z.ZodType;
+  /** In place of `body`: the body is a file, of at most this many bytes. */
+  fileBytes?: number;
   /** Only the fields listed here leave the server. Left out, the answer is 204. */
   reply?: z.ZodType;
 }

@@ -11,6 +11,7 @@ import { identityApi } from './identity';
 import { notificationsApi } from './notifications';
 import { overviewApi } from './overview';
 import { referralsApi } from './referrals';
+import { statementsApi } from './statements';
 import { teamApi } from './team';
 import { transfersApi } from './transfers';
 
@@ -29,6 +30,7 @@ export const api = {
   deals: dealsApi,
   billing: billingApi,
   transfers: transfersApi,
+  statements: statementsApi,
   chat: chatApi,
   referrals: referralsApi,
   books: booksApi,

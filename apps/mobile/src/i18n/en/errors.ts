@@ -30,6 +30,7 @@ export const errors = {
       'We can’t open that file. Choose a JPG or PNG photo, or an MP4 for video.',
     image_too_large: 'The photo is over 50 megapixels. Choose a smaller one.',
     upload_incomplete: 'The upload hasn’t finished. Please retry.',
+    table_unreadable: 'This file could not be read. Check it and try again.',
     file_link_expired: 'This link has expired. Refresh and open it again.',
     instagram_personal_account: 'Switch to a business or creator account and retry',
     instagram_already_linked: 'This Instagram account is linked to another number.',

@@ -29,6 +29,7 @@ export const errors: Translation<typeof english> = {
     file_type_unsupported: 'यह फ़ाइल नहीं खुल रही। JPG या PNG फ़ोटो, या वीडियो के लिए MP4 चुनें।',
     image_too_large: 'फ़ोटो 50 मेगापिक्सल से बड़ी है। छोटी फ़ोटो चुनें।',
     upload_incomplete: 'अपलोड पूरा नहीं हुआ। फिर कोशिश करें।',
+    table_unreadable: 'यह फ़ाइल पढ़ी नहीं जा सकी। इसे जाँचकर फिर कोशिश करें।',
     file_link_expired: 'यह लिंक पुराना हो गया। रिफ़्रेश करके फिर खोलें।',
     instagram_personal_account: 'बिज़नेस या क्रिएटर अकाउंट पर स्विच करके फिर कोशिश करें',
     instagram_already_linked: 'यह Instagram अकाउंट किसी और नंबर से जुड़ा है।',

@@ -21,6 +21,8 @@ import { Earnings } from './payouts/earnings.service';
 import { PayoutAttempts } from './payouts/payout-attempts.service';
 import { PayoutDetails } from './payouts/payout-details.service';
 import { Payouts } from './payouts/payouts.service';
+import { StatementMatching } from './statements/matching.service';
+import { BankStatementsController } from './statements/statements.controller';
 import { Confirmations } from './transfers/confirmations.service';
 import { ManualRefunds } from './transfers/manual-refunds.service';
 import { MoneyDeskController } from './transfers/money-desk.controller';
@@ -34,6 +36,7 @@ import { Transfers } from './transfers/transfers.service';
     InvoicesController,
     PaymentsController,
     EarningsController,
+    BankStatementsController,
     TransfersController,
     MoneyDeskController,
   ],
@@ -45,6 +48,7 @@ import { Transfers } from './transfers/transfers.service';
     Bills,
     Transfers,
     Confirmations,
+    StatementMatching,
     ShortPayments,
     ManualRefunds,
     Checkout,

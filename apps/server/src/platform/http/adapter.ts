@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import cookie from '@fastify/cookie';
 import websocket from '@fastify/websocket';
 import { FastifyAdapter } from '@nestjs/platform-fastify';
+import { FILE_BODY_TYPE } from '@seedha/api';
 import { limits } from '@seedha/domain';
 import { LogController, type FastifyRequest } from 'fastify';
 import type { Log } from '../log';
@@ -29,9 +30,10 @@ export async function createAdapter(settings: Settings, log: Log): Promise<Fasti
     },
   });
 
-  // Upload bodies are left unread here, to be streamed to storage.
-  fastify.addContentTypeParser('application/offset+octet-stream', (_request, _body, done) =>
-    done(null),
+  // Upload bodies are left unread here, for their handlers to stream.
+  fastify.addContentTypeParser(
+    ['application/offset+octet-stream', FILE_BODY_TYPE],
+    (_request, _body, done) => done(null),
   );
 
   fastify.addHook('onRequest', (request, response, done) => {
