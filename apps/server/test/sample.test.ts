@@ -198,6 +198,19 @@ test.each([offered.brand, offered.agency])(
   },
 );
 
+test('the money desk has transfers that wait, a short payment and a refund due', async () => {
+  const { api } = await new Actors(site).admin();
+  const { items } = await dataOf(api.GET('/admin/transfers'));
+  expect(items.map(({ tan, lines }) => [Boolean(tan), lines.length])).toEqual([
+    [true, 1],
+    [false, 3],
+  ]);
+  expect((await dataOf(api.GET('/admin/short-payments'))).items).toHaveLength(1);
+  expect((await dataOf(api.GET('/admin/refunds'))).items).toHaveLength(1);
+  expect(await tally('transfers', 'status')).toEqual({ waiting: 2, confirmed: 2, rejected: 1 });
+  expect(await rows('creditNotes')).toHaveLength(1);
+});
+
 test('a restart keeps the sample and what people added to it', async () => {
   const newcomer = await new Actors(site).creator();
   const before = await rows('deals');

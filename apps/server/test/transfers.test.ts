@@ -30,7 +30,7 @@ test('a transfer awaits confirmation until the admin confirms it', async () => {
   expect(await screenOf(deal)).toMatchObject({
     status: 'approved',
     payment: { status: 'awaiting_confirmation' },
-    invoice: { isAwaitingConfirmation: true },
+    invoice: { isAwaitingConfirmation: true, transferPaymentId: transfer.paymentId },
   });
   await confirm(transfer, '11,800');
   expect(await screenOf(deal)).toMatchObject({ status: 'paid', payment: { status: 'succeeded' } });

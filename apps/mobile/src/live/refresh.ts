@@ -7,7 +7,12 @@ type Change = Exclude<LiveEvent['type'], 'ping' | 'sync'>;
 type Key = readonly [method?: string, path?: Path, init?: { params?: { path?: object } }];
 
 const dashboards: Path[] = ['/me/dashboard', '/brands/{brandId}/dashboard'];
-const money: Path[] = ['/me/earnings', '/brands/{brandId}/invoices', '/deals/{dealId}'];
+const money: Path[] = [
+  '/me/earnings',
+  '/brands/{brandId}/invoices',
+  '/deals/{dealId}',
+  '/payments/{paymentId}/check',
+];
 const work: Path[] = [
   '/me/work',
   '/brands/{brandId}/campaigns',

@@ -6,6 +6,7 @@ import { creatorsJoin } from './chapters/creators';
 import { notificationsAreRead } from './chapters/notifications';
 import { referralsAreDecided } from './chapters/referrals';
 import { brandsShortlist } from './chapters/shortlists';
+import { transfers } from './chapters/transfers';
 import type { Chapter } from './story';
 
 /** Two months of a made-up marketplace. The timeline interleaves the chapters, so a new one can go anywhere. */
@@ -14,6 +15,7 @@ export const chapters: Chapter[] = [
   brandsJoin,
   campaignsRun,
   applicationsAndDeals,
+  transfers,
   chats,
   brandsShortlist,
   referralsAreDecided,

@@ -28,6 +28,9 @@ export const invoice = z
     duePaise: paise.describe('The total less credit notes.'),
     tdsPaise: paise.describe('The part that was settled as tax deducted.'),
     isAwaitingConfirmation: z.boolean().describe('A transfer for it waits for an admin.'),
+    transferPaymentId: uuid
+      .nullable()
+      .describe('The payment by transfer that waits for an admin, or holds too little.'),
     creditNotes: z.array(z.object({ id: uuid, number: z.string(), totalPaise: paise })),
   })
   .meta({ id: 'Invoice' });

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { limits } from '../limits';
+import { maxTds } from '../money/transfers';
 import { problem } from './problems';
-import { typedInput, type Input } from './typed';
+import { orBlank, typedInput, type Input } from './typed';
 
 const PLAIN = String.raw`\d+`;
 const INDIAN = String.raw`\d{1,2}(?:,\d{2})*,\d{3}`;
@@ -38,6 +39,13 @@ function readPaise(text: string): number | undefined {
 
 /** Rupees as people type them, to paise. */
 export const rupeesInput: Input<number> = typedInput('rupees_invalid', readPaise);
+
+/** The tax deducted from one invoice, or blank for none. */
+export function tdsInput(taxablePaise: number): ReturnType<typeof orBlank<number>> {
+  return orBlank(
+    rupeesInput.pipe(z.number().max(maxTds(taxablePaise), problem('amount_too_large'))),
+  );
+}
 
 export const dealAmountInput: Input<number> = rupeesInput.pipe(
   z

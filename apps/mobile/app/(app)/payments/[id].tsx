@@ -1,1 +1,1 @@
-export { PaymentScreen as default } from '@/features/billing/PaymentScreen';
+export { PaymentScreen as default } from '@/features/billing/payment/PaymentScreen';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Divider } from 'react-native-paper';
 import { useDates } from '@/i18n';
 import { Card, Column, Fact, Heading, Money, Row, Text } from '@/ui';
-import { GstSplit, InvoiceStatus, PdfButton, type InvoiceProps } from './InvoiceParts';
+import { GstSplit, InvoiceStatus, PdfButtons, type InvoiceProps } from './InvoiceParts';
 
 export function InvoiceCard({ invoice }: InvoiceProps): ReactNode {
   const { t } = useTranslation('billing');
@@ -30,12 +30,22 @@ export function InvoiceCard({ invoice }: InvoiceProps): ReactNode {
           </Fact>
           <GstSplit invoice={invoice} />
         </Column>
+        {invoice.creditNotes.map(({ id, number, totalPaise }) => (
+          <Fact key={id} label={t('pdf.creditNoteOf', { number })}>
+            <Money variant="body" paise={-totalPaise} />
+          </Fact>
+        ))}
         <Divider />
         <Fact label={t('invoice.total')}>
-          <Money variant="heading" paise={invoice.totalPaise} />
+          <Money variant="heading" paise={invoice.duePaise} />
         </Fact>
+        {invoice.tdsPaise > 0 && (
+          <Fact label={t('tds.deducted')}>
+            <Money variant="body" paise={invoice.tdsPaise} />
+          </Fact>
+        )}
       </Column>
-      <PdfButton invoice={invoice} />
+      <PdfButtons invoice={invoice} />
     </Card>
   );
 }

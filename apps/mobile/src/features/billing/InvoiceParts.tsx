@@ -1,27 +1,34 @@
 import type { Schemas } from '@seedha/api';
 import { formatRupees } from '@seedha/domain';
-import { useMutation } from '@tanstack/react-query';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
-import Download from 'lucide-react-native/icons/download';
-import Share2 from 'lucide-react-native/icons/share-2';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
-import { client, replyOf } from '@/api';
+import { client } from '@/api';
 import { useDates } from '@/i18n';
-import { downloadFile } from '@/platform/share';
-import { Badge, Button, Text, type ButtonProps, type TextProps } from '@/ui';
+import { Badge, Text, type ButtonProps, type TextProps } from '@/ui';
+import { DownloadButton, saveAction } from './DownloadButton';
+
+export type Invoice = Schemas['Invoice'];
 
 export interface InvoiceProps {
-  invoice: Schemas['Invoice'];
+  invoice: Invoice;
 }
 
-export function InvoiceStatus({ invoice: { paidAt } }: InvoiceProps): ReactNode {
+export function InvoiceStatus({ invoice }: InvoiceProps): ReactNode {
   const { t } = useTranslation('billing');
   const dates = useDates();
-  if (!paidAt) return <Badge tone="attention" icon={Clock} label={t('unpaid')} />;
-  return <Badge tone="money" icon={CircleCheck} label={t('paidOn', { day: dates.day(paidAt) })} />;
+  if (invoice.paidAt) {
+    const day = dates.day(invoice.paidAt);
+    return <Badge tone="money" icon={CircleCheck} label={t('paidOn', { day })} />;
+  }
+  if (invoice.isAwaitingConfirmation)
+    return <Badge tone="primary" icon={Hourglass} label={t('awaiting')} />;
+  if (invoice.transferPaymentId)
+    return <Badge tone="danger" icon={CircleAlert} label={t('paidShort')} />;
+  return <Badge tone="attention" icon={Clock} label={t('unpaid')} />;
 }
 
 /** The taxes that make up the GST: one across states, two within a state. */
@@ -39,31 +46,53 @@ export function GstSplit({ invoice, align }: InvoiceProps & Pick<TextProps, 'ali
   );
 }
 
-async function savePdf(invoiceId: string): Promise<void> {
-  const { url, fileName } = await replyOf(
-    client.POST('/invoices/{invoiceId}/pdf', { params: { path: { invoiceId } } }),
-  );
-  await downloadFile({ url, name: fileName, mimeType: 'application/pdf' });
+/** Why the money that moves differs from the invoice's total. */
+export function Deductions({ invoice, align }: InvoiceProps & Pick<TextProps, 'align'>): ReactNode {
+  const { t } = useTranslation('billing');
+  const amounts = {
+    afterCredit: invoice.totalPaise - invoice.duePaise,
+    withTds: invoice.tdsPaise,
+  };
+  return (['afterCredit', 'withTds'] as const)
+    .filter((kind) => amounts[kind] > 0)
+    .map((kind) => (
+      <Text key={kind} variant="small" tone="muted" align={align}>
+        {t(`invoice.${kind}`, { amount: formatRupees(amounts[kind]) })}
+      </Text>
+    ));
 }
 
-interface PdfButtonProps extends InvoiceProps, Pick<ButtonProps, 'variant'> {
-  /** For a row of a list, where the label is only "PDF". */
+interface PdfButtonsProps extends InvoiceProps, Pick<ButtonProps, 'variant'> {
+  /** For a row of a list, where the invoice's label is only "PDF". */
   compact?: boolean;
 }
 
-/** A browser downloads the PDF, and a phone opens its share sheet. */
-export function PdfButton({ invoice, compact, variant = 'outline' }: PdfButtonProps): ReactNode {
+/** One for the invoice, and one for each of its credit notes. */
+export function PdfButtons({ invoice, compact, variant = 'outline' }: PdfButtonsProps): ReactNode {
   const { t } = useTranslation('billing');
-  const save = useMutation({ mutationFn: savePdf, meta: { refresh: false } });
-  const action = Platform.OS === 'web' ? 'download' : 'share';
+  const invoiceId = invoice.id;
   return (
-    <Button
-      variant={variant}
-      icon={action === 'download' ? Download : Share2}
-      label={t(compact ? 'pdf.short' : `pdf.${action}`)}
-      accessibilityLabel={t(`pdf.${action}Of`, { number: invoice.number })}
-      loading={save.isPending && save.variables === invoice.id}
-      onPress={() => save.mutate(invoice.id)}
-    />
+    <>
+      <DownloadButton
+        key={invoiceId}
+        format="pdf"
+        variant={variant}
+        label={t(compact ? 'pdf.short' : `pdf.${saveAction}`)}
+        accessibilityLabel={t(`pdf.${saveAction}Of`, { number: invoice.number })}
+        link={() => client.POST('/invoices/{invoiceId}/pdf', { params: { path: { invoiceId } } })}
+      />
+      {invoice.creditNotes.map(({ id: creditNoteId, number }) => (
+        <DownloadButton
+          key={creditNoteId}
+          format="pdf"
+          variant={variant}
+          label={t('pdf.creditNote')}
+          accessibilityLabel={t('pdf.creditNoteOf', { number })}
+          link={() =>
+            client.POST('/credit-notes/{creditNoteId}/pdf', { params: { path: { creditNoteId } } })
+          }
+        />
+      ))}
+    </>
   );
 }

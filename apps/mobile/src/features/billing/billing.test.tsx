@@ -1,15 +1,19 @@
 import { onlineManager } from '@tanstack/react-query';
 import { act } from '@testing-library/react-native';
+import { setStringAsync } from 'expo-clipboard';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Linking } from 'react-native';
 import { actionsOf } from '@seedha/domain';
 import { brand, brandMe, refuse, renderApp, screen, waitFor, webViewGoesTo } from '@/testing';
+
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 
 const dealId = '00000000-0000-4000-8000-0000000000d1';
 const paymentId = '00000000-0000-4000-8000-0000000000a1';
 const checkoutUrl = 'https://gateway.example/orders/1';
 const returnUrl = `seedha://payments/${paymentId}`;
-const pay = { name: 'Pay ₹11,800 for INV/26-27/000001' };
+const pay = { name: 'Pay ₹11,800' };
 
 const invoice = {
   id: '00000000-0000-4000-8000-0000000000b1',
@@ -27,7 +31,26 @@ const invoice = {
   totalPaise: 1_180_000,
   issuedAt: '2026-08-01T06:00:00Z',
   paidAt: null,
+  duePaise: 1_180_000,
+  tdsPaise: 0,
+  isAwaitingConfirmation: false,
+  transferPaymentId: null,
+  creditNotes: [],
 };
+
+const billFor = (dealIds) => ({
+  lines: dealIds.map((id) => ({ ...invoice, dealId: id, taxablePaise: invoice.subtotalPaise })),
+  totalPaise: dealIds.length * invoice.duePaise,
+  account: {
+    name: 'Made Up Ltd',
+    number: '000000000000',
+    ifsc: 'ZZZZ0000001',
+    upiId: 'made.up@local',
+  },
+  reference: 'BILL0001',
+  tan: null,
+  transferSoFar: null,
+});
 
 /** `gateway.status` is what the server's check finds. */
 async function openBilling({ me = brandMe, server = {} } = {}) {
@@ -39,6 +62,9 @@ async function openBilling({ me = brandMe, server = {} } = {}) {
     amountPaise: invoice.totalPaise,
     refundPaise: 0,
     dealIds: [dealId],
+    tdsPaise: 0,
+    heldPaise: 0,
+    transfers: [],
   });
   const app = await renderApp({
     at: '/billing',
@@ -52,6 +78,7 @@ async function openBilling({ me = brandMe, server = {} } = {}) {
       }),
       startPayment: () => ({ ...payment(), checkoutUrl, returnUrl }),
       checkPayment: payment,
+      getBill: ({ body }) => billFor(body.dealIds),
       ...server,
     },
   });
@@ -148,4 +175,46 @@ test('the PDF is fetched with the session and handed to the share sheet', async 
   const [address, , { headers }] = download.mock.calls[0];
   expect(address).toBe(`http://127.0.0.1:3000${link.url}`);
   expect(headers).toEqual({ authorization: 'Bearer test-token' });
+});
+
+test('a finance member may pay, and is not led to the deal', async () => {
+  const finance = { ...brand, role: 'finance', can: actionsOf('finance') };
+  await openBilling({ me: { ...brandMe, workspaces: [finance] } });
+
+  expect(await screen.findByRole('button', pay)).toBeEnabled();
+  expect(screen.getByText('Asha Rao')).toBeOnTheScreen();
+  expect(screen.queryByRole('link', { name: /Asha Rao/ })).toBeNull();
+});
+
+test('the phone is handed the UPI link, and amounts are copied as a bank’s form takes them', async () => {
+  const open = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  const { user } = await openBilling();
+  await user.press(await screen.findByRole('button', { name: 'UPI or bank' }));
+  await user.press(await screen.findByRole('button', { name: 'Open a UPI app' }));
+  await user.press(screen.getByRole('button', { name: 'Copy: Exact amount' }));
+
+  expect(open).toHaveBeenCalledWith(
+    'upi://pay?pa=made.up@local&pn=Made%20Up%20Ltd&am=11800.00&cu=INR&tr=BILL0001&tn=BILL0001',
+  );
+  expect(setStringAsync).toHaveBeenCalledWith('11800');
+  expect(screen.queryByText(/details are made up/)).toBeNull();
+});
+
+test('500 invoices reach the transfer screen by a short address', async () => {
+  const items = Array.from({ length: 500 }, (_, index) => {
+    const id = `00000000-0000-4000-8000-${String(index).padStart(12, '0')}`;
+    return { ...invoice, id, dealId: id };
+  });
+  const listInvoices = () => ({
+    items,
+    nextCursor: null,
+    unpaidCount: 500,
+    unpaidPaise: 590_000_000,
+  });
+  const { user, calls } = await openBilling({ server: { listInvoices } });
+  await user.press(await screen.findByRole('button', { name: 'Pay ₹59,00,000 by bank transfer' }));
+
+  expect(await screen.findByRole('button', { name: 'I have sent ₹59,00,000' })).toBeOnTheScreen();
+  expect(calls('getBill')[0].body.dealIds).toEqual(items.map((item) => item.dealId));
+  expect(screen).toHaveSearchParams({ deals: expect.stringMatching(/^.{1,50}$/) });
 });

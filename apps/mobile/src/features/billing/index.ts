@@ -1,3 +1,4 @@
 export { BillingIcon, BillingRow } from './BillingLinks';
 export { InvoiceCard } from './InvoiceCard';
-export { PayButton } from './PayButton';
+export { PayActions } from './payment/PayActions';
+export { PaymentNotices } from './payment/PaymentNotices';

@@ -16,6 +16,11 @@ export function otherSideOf(deal: Deal): string {
   return nameOf(deal, deal.viewer === 'creator' ? 'brand' : 'creator');
 }
 
+/** What the brand pays. Only its own side sees the invoice, and so the credit notes. */
+export function totalOf(deal: Deal): number {
+  return deal.invoice?.duePaise ?? deal.totalPaise;
+}
+
 /** The names and amounts that sentences about a deal fill in. */
 export function wordsOf(
   deal: Deal,
@@ -25,7 +30,7 @@ export function wordsOf(
     creator: deal.creator.name,
     amount: formatRupees(deal.amountPaise),
     gst: formatRupees(deal.gstPaise),
-    total: formatRupees(deal.totalPaise),
+    total: formatRupees(totalOf(deal)),
     item: deal.barterItem ?? '',
   };
 }

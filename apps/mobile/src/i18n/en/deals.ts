@@ -63,6 +63,8 @@ export const deals = {
     later: '{{step}}: later',
   },
   turn: {
+    confirming: 'Once your transfer is confirmed, {{creator}} gets {{amount}}.',
+    short: 'Send the rest of your transfer, and {{creator}} gets {{amount}}.',
     creator: {
       in_progress: 'Send your draft by {{due}}.',
       overdue: 'Your draft was due on {{due}}. Send it as soon as you can.',

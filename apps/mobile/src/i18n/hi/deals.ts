@@ -66,6 +66,8 @@ export const deals: Translation<typeof english> = {
     later: '{{step}}: बाद में',
   },
   turn: {
+    confirming: 'आपके ट्रांसफ़र की पुष्टि होते ही {{creator}} को {{amount}} मिलेंगे।',
+    short: 'ट्रांसफ़र की बाकी रकम भेजें, {{creator}} को {{amount}} मिलेंगे।',
     creator: {
       in_progress: '{{due}} तक अपना ड्राफ़्ट भेजें।',
       overdue: 'ड्राफ़्ट {{due}} तक भेजना था। जल्द से जल्द भेज दें।',

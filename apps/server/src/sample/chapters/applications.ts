@@ -50,6 +50,14 @@ function candidatesFor(campaign: SampleCampaign, everyone: SampleCreator[]): Sam
     .map(({ creator }) => creator);
 }
 
+/** The best suited of those whom the cast leaves out of this campaign. */
+export function spareCandidate(campaign: SampleCampaign, everyone: SampleCreator[]): SampleCreator {
+  const taken = new Set(applicantsTo(campaign, everyone).map(([creator]) => creator));
+  const spare = candidatesFor(campaign, everyone).find((creator) => !taken.has(creator));
+  if (!spare) throw new Error(`Nobody is left to apply to ${campaign.title}`);
+  return spare;
+}
+
 export function applicantsTo(
   campaign: SampleCampaign,
   everyone: SampleCreator[],

@@ -9,12 +9,12 @@ import { lines } from '../cast/words';
 import { dataOf, upload, type Person } from '../person';
 import { until, type Story } from '../story';
 
-export type Move = keyof Collaboration;
+export type Move = Exclude<keyof Collaboration, 'dealId'>;
 
 /** One creator and one campaign, from the application onwards. Each method is one side's move. */
 export class Collaboration {
+  dealId = '';
   private applicationId = '';
-  private dealId = '';
   private version = 0;
 
   constructor(

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Divider } from 'react-native-paper';
 import { Card, Column, Fact, IconTile, Money, Row, Text } from '@/ui';
-import type { DealProps } from '../facts';
+import { totalOf, type DealProps } from '../facts';
 
 function Headline({ label, children }: { label: string; children: ReactNode }): ReactNode {
   return (
@@ -63,14 +63,14 @@ function Cancelled({ deal }: DealProps): ReactNode {
 }
 
 function Rupees({ deal }: DealProps): ReactNode {
-  const { t } = useTranslation(['deals', 'common']);
+  const { t } = useTranslation(['deals', 'billing', 'common']);
   const isCreator = deal.viewer === 'creator';
   const brandLabel = deal.status === 'paid' ? 'split.youPaid' : 'split.youPay';
   return (
     <>
       <Headline label={t(isCreator ? 'split.youGet' : brandLabel)}>
         <Money
-          paise={isCreator ? deal.amountPaise : deal.totalPaise}
+          paise={isCreator ? deal.amountPaise : totalOf(deal)}
           variant="display"
           tone={isCreator ? 'money' : 'ink'}
         />
@@ -83,6 +83,9 @@ function Rupees({ deal }: DealProps): ReactNode {
           <Line label={t('split.creatorGets')} paise={deal.amountPaise} />
         )}
         <Line label={t(isCreator ? 'split.gstOfBrand' : 'split.gst')} paise={deal.gstPaise} />
+        {totalOf(deal) < deal.totalPaise && (
+          <Line label={t('billing:pdf.creditNote')} paise={totalOf(deal) - deal.totalPaise} />
+        )}
         <Line
           label={t('split.fee', { product: t('common:productName') })}
           paise={deal.totalPaise - deal.gstPaise - deal.amountPaise}

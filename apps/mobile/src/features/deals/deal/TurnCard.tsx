@@ -2,6 +2,7 @@ import type { Schemas } from '@seedha/api';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Divider } from 'react-native-paper';
+import { PaymentNotices } from '@/features/billing';
 import { useDates } from '@/i18n';
 import { Card, Column, Fact, Notice, Text } from '@/ui';
 import { nameOf, wordsOf, type Deal, type DealProps } from '../facts';
@@ -32,6 +33,8 @@ function useTurnSentence(deal: Deal): string {
     name: lastMove ? nameOf(deal, lastMove.by) : '',
   };
   if (standing === 'cancelled') return t('turn.cancelled', words);
+  if (deal.payment?.status === 'awaiting_confirmation') return t('turn.confirming', words);
+  if (deal.payment?.heldPaise) return t('turn.short', words);
   const news = payoutNewsOf(deal);
   return news ? t(`turn.payout.${news}`, words) : t(`turn.${deal.viewer}.${standing}`, words);
 }
@@ -64,6 +67,7 @@ export function TurnCard({ deal }: DealProps): ReactNode {
         <Text variant="strong">{sentence}</Text>
       </Column>
       <OpenFeedback deal={deal} />
+      {deal.payment && <PaymentNotices payment={deal.payment} />}
       {reason ? <Quote label={t('turn.reason')}>{reason}</Quote> : null}
       {deal.payout?.status === 'sent' && <PayoutReceipt {...deal.payout} />}
       {isOthersJob && <Notice tone="muted" message={t('turn.readOnly')} />}

@@ -1,11 +1,11 @@
 import { appPaths, type Schemas } from '@seedha/api';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PayButton } from '@/features/billing';
+import { PayActions } from '@/features/billing';
 import { openTab } from '@/platform/navigation';
 import { Button } from '@/ui';
 import { SendDraft } from '../draft/SendDraft';
-import type { Deal } from '../facts';
+import { totalOf, type Deal } from '../facts';
 import { ReviewDraft } from './ReviewDraft';
 
 function PayoutDetailsButton({ payout }: { payout: Schemas['Payout'] }): ReactNode {
@@ -26,6 +26,6 @@ export function mainActionOf(deal: Deal): ReactElement | null {
   // The key closes an open dialog when a newer draft arrives, so a verdict is on the one that was seen.
   if (moves.includes('approve')) return <ReviewDraft key={version} deal={deal} version={version} />;
   if (moves.includes('pay'))
-    return <PayButton dealIds={[deal.id]} totalPaise={deal.totalPaise} payment={deal.payment} />;
+    return <PayActions dealIds={[deal.id]} totalPaise={totalOf(deal)} payment={deal.payment} />;
   return payout?.waitingFor === 'details' ? <PayoutDetailsButton payout={payout} /> : null;
 }

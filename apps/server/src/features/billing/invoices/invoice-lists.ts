@@ -42,6 +42,11 @@ function invoices(db: Db): SelectQueryBuilder<Tables, 'invoices', InvoiceSummary
           where deal_id = invoices.deal_id and status = 'awaiting_confirmation')`.as(
           'isAwaitingConfirmation',
         ),
+        sql<
+          string | null
+        >`(select payments.id from allocations join payments on payments.id = payment_id
+          where deal_id = invoices.deal_id and (status = 'awaiting_confirmation' or held_paise > 0)
+          order by payments.id desc limit 1)`.as('transferPaymentId'),
         jsonArrayFrom(
           eb
             .selectFrom('creditNotes as note')

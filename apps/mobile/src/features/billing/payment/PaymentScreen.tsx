@@ -1,14 +1,15 @@
 import { appPaths, type Schemas } from '@seedha/api';
-import { formatRupees } from '@seedha/domain';
 import { router, useLocalSearchParams } from 'expo-router';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Clock from 'lucide-react-native/icons/clock';
 import Hourglass from 'lucide-react-native/icons/hourglass';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
-import { useBrand } from '@/session';
+import { useBrand, useMe } from '@/session';
 import {
   Button,
   Card,
@@ -16,7 +17,6 @@ import {
   Heading,
   IconTile,
   Money,
-  Notice,
   QueryState,
   Screen,
   SkeletonCards,
@@ -24,7 +24,10 @@ import {
   Text,
   useColors,
 } from '@/ui';
-import { PayButton } from './PayButton';
+import { PayActions } from './PayActions';
+import { RefundNotice } from './PaymentNotices';
+import { standingOf, wordsOf } from './standing';
+import { TransferReceipt } from './TransferReceipt';
 import { usePayment } from './usePayment';
 
 /** After this long without an answer, the screen stops asking the payer to wait. */
@@ -33,7 +36,10 @@ const patienceMs = 8_000;
 const looks = {
   pending: { icon: Clock, tone: 'primary' },
   slow: { icon: Hourglass, tone: 'attention' },
-  awaiting_confirmation: { icon: Hourglass, tone: 'attention' },
+  awaiting: { icon: Hourglass, tone: 'primary' },
+  short: { icon: CircleAlert, tone: 'attention' },
+  rejected: { icon: CircleX, tone: 'danger' },
+  returned: { icon: Undo2, tone: 'attention' },
   succeeded: { icon: CircleCheck, tone: 'money' },
   failed: { icon: CircleX, tone: 'danger' },
 } as const;
@@ -52,35 +58,38 @@ function Result({ payment }: { payment: Schemas['Payment'] }): ReactNode {
   const colors = useColors();
   const mayPay = useBrand().can.includes('pay');
   const hasWaited = useHasWaited(patienceMs);
-  const { status, dealIds, amountPaise, refundPaise } = payment;
-  const state = status === 'pending' && hasWaited ? 'slow' : status;
-  const onlyDealId = dealIds.length === 1 ? dealIds[0] : undefined;
+  // A payment does not name its brands, and finance members cannot open deals.
+  const mayOpenDeals = useMe().workspaces.every((brand) => brand.can.includes('view'));
+  const { dealIds, amountPaise, tdsPaise } = payment;
+  const standing = standingOf(payment);
+  const state = standing === 'pending' && hasWaited ? 'slow' : standing;
+  const isSettling = state === 'pending' || state === 'awaiting' || state === 'succeeded';
+  const onlyDealId = mayOpenDeals && dealIds.length === 1 ? dealIds[0] : undefined;
   return (
     <Column gap="lg">
       <Card>
         <Column role="status" align="center" gap="lg" style={{ paddingVertical: space.xl }}>
           <IconTile {...looks[state]} size={72} />
           <Column gap="xs" align="center">
-            <Money variant="display" paise={amountPaise} />
+            <Money variant="display" paise={amountPaise - tdsPaise} />
             <Heading align="center" tone={looks[state].tone}>
-              {t(`payment.${state}.title`)}
+              {t(`payment.${state}.title`, wordsOf(payment))}
             </Heading>
             <Text tone="muted" align="center">
-              {t(`payment.${state}.message`)}
+              {t(`payment.${state}.message`, wordsOf(payment))}
             </Text>
           </Column>
-          {status === 'pending' && <ActivityIndicator aria-hidden color={colors.primary} />}
+          {standing === 'pending' && <ActivityIndicator aria-hidden color={colors.primary} />}
         </Column>
       </Card>
-      {refundPaise > 0 && (
-        <Notice message={t('payment.refund', { amount: formatRupees(refundPaise) })} />
-      )}
+      <RefundNotice payment={payment} />
+      {payment.transfers.length > 0 && <TransferReceipt payment={payment} />}
       <Column gap="sm">
-        {mayPay && (state === 'failed' || state === 'slow') && (
-          <PayButton dealIds={dealIds} totalPaise={amountPaise} payment={payment} />
+        {mayPay && !isSettling && (
+          <PayActions dealIds={dealIds} totalPaise={amountPaise} payment={payment} />
         )}
         <Button
-          variant={state === 'succeeded' ? 'primary' : 'text'}
+          variant={state === 'succeeded' || state === 'awaiting' ? 'primary' : 'text'}
           label={t(onlyDealId ? 'payment.toDeal' : 'payment.toBilling')}
           onPress={() =>
             router.dismissTo(onlyDealId ? appPaths.deal(onlyDealId) : appPaths.billing)

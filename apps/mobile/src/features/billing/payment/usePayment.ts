@@ -1,16 +1,19 @@
 import type { Schemas } from '@seedha/api';
-import type { PaymentStatus } from '@seedha/domain';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { api, queryClient } from '@/api';
+import { standingOf, type PaymentStanding } from './standing';
 
 const checkPath = '/payments/{paymentId}/check';
 
 // A bank can still complete a payment that it seemed to refuse.
-const pollMs: Record<PaymentStatus, number | false> = {
+const pollMs: Record<PaymentStanding, number | false> = {
   pending: 3_000,
-  awaiting_confirmation: 30_000,
+  awaiting: 30_000,
+  short: 30_000,
   failed: 30_000,
+  rejected: false,
+  returned: false,
   succeeded: false,
 };
 
@@ -20,7 +23,10 @@ export function usePayment(paymentId: string): UseQueryResult<Schemas['Payment']
     'post',
     checkPath,
     { params: { path: { paymentId } } },
-    { refetchInterval: ({ state }) => (state.data ? pollMs[state.data.status] : false) },
+    {
+      enabled: ({ state }) => state.data?.status !== 'succeeded',
+      refetchInterval: ({ state }) => (state.data ? pollMs[standingOf(state.data)] : false),
+    },
   );
   const status = payment.data?.status;
   useEffect(() => {

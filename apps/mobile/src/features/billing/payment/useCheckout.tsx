@@ -8,9 +8,9 @@ import { forgetPaymentStatus } from './usePayment';
 
 export interface Checkout {
   start: (dealIds: string[]) => void;
-  /** True from the tap until the gateway's page closes, if the payment is for just these deals. */
-  isPaying: (dealIds: string[]) => boolean;
-  /** The gateway's page. Mount it outside recycled rows. */
+  /** True from the tap until the gateway's page closes. */
+  isPaying: boolean;
+  /** The gateway's page. */
   page: ReactNode;
 }
 
@@ -18,7 +18,6 @@ export function useCheckout(): Checkout {
   const { t } = useTranslation('billing');
   const order = api.useMutation('post', '/payments', { meta: { refresh: false } });
   const started = order.data;
-  const paying = order.isPending || started ? order.variables.body.dealIds : undefined;
 
   // Someone who closes the page may have paid, so both ways out lead to the result.
   const showResult = (paymentId: string): void => {
@@ -29,7 +28,7 @@ export function useCheckout(): Checkout {
 
   return {
     start: (dealIds) => order.mutate({ body: { dealIds, returnTo } }),
-    isPaying: (dealIds) => paying?.join() === dealIds.join(),
+    isPaying: order.isPending || order.isSuccess,
     page: started && (
       <HostedPage
         title={t('payment.title')}

@@ -1,1 +1,0 @@
-export { BillingScreen as default } from '@/features/billing/BillingScreen';
