@@ -2,13 +2,13 @@ import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import { appPaths } from '@seedha/api';
 import type { Actors } from '../apps/server/src/sample/actors';
+import { newUtr } from '../apps/server/test/support/people';
 import { expectAccessible } from './support/accessibility';
-import { dataOf, expect, laptop, randomPhone, test } from './support/test';
+import { dataOf, expect, laptop, test } from './support/test';
 
 const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
 const qrCode = (page: Page) => page.getByRole('link', { name: /^UPI QR code/ });
 const invoiceRows = (page: Page) => page.getByRole('row', { name: /INV/ });
-const newUtr = () => randomPhone().slice(1);
 
 async function sendUtr(page: Page, utr: string, amount: string) {
   await page.getByRole('textbox', { name: 'UTR' }).fill(utr);
@@ -49,6 +49,7 @@ async function agencyThatOwes(actors: Actors) {
 test('Check 9: a bank transfer awaits confirmation until the admin confirms its UTR', async ({
   actors,
   openAs,
+  openConsole,
 }) => {
   const deal = await actors.deal('approved');
   const utr = newUtr();
@@ -80,7 +81,16 @@ test('Check 9: a bank transfer awaits confirmation until the admin confirms its 
   await expect(page.getByRole('dialog')).toContainText('you may pay twice');
   await button(page, 'Not now').click();
 
-  await decide(actors, utr, { received: '11800' });
+  const desk = await openConsole({ section: 'transfers' });
+  await desk.getByRole('link', { name: utr }).click();
+  await desk
+    .getByRole('article')
+    .filter({ hasText: utr })
+    .getByRole('button', { name: 'Confirm' })
+    .click();
+  await desk.getByLabel('Amount received').fill('11,800');
+  await expect(invoice).toContainText('Awaiting confirmation');
+  await button(desk, 'Confirm ₹11,800').click();
 
   await expect(invoice).toContainText(/Paid \d/);
   await expect(page.getByText('Awaiting confirmation')).toHaveCount(0);
