@@ -47,7 +47,7 @@ shared(
     await page.getByLabel('6-digit code').fill(await page.getByText(/^\d{6}$/).innerText());
     await expectAccessible(page);
     await button(page, 'Sign in').click();
-    await expect(page.getByRole('heading', { name: 'Brands', exact: true })).toBeVisible();
+    await expect(page.getByRole('heading', { name: 'Home', exact: true })).toBeVisible();
 
     await page.reload();
     await button(page, 'Sign out').click();

@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
+import { formatRupees } from '@seedha/domain';
 import type { Actors, DealBetween } from '../apps/server/src/sample/actors';
 import { as } from '../apps/server/test/support/calls';
-import { newUtr } from '../apps/server/test/support/people';
+import { newUtr, UPI } from '../apps/server/test/support/people';
 import { expectAccessible } from './support/accessibility';
 import { test as alone } from './support/own-server';
 import { expect, phone } from './support/test';
@@ -164,4 +165,123 @@ test('On a phone and in Hindi, a transfer is rejected with a reason that the pay
   expect((await screenOf(deal)).payment.transfers).toEqual([
     { utr, status: 'rejected', rejectReason: 'स्टेटमेंट में नहीं मिला' },
   ]);
+});
+
+test('Home counts what waits and leads to it, and shows money as it comes in', async ({
+  actors,
+  openConsole,
+}) => {
+  const { utr } = await reportedTransfer(actors);
+  const { money } = await as(await actors.admin()).getDeskHome();
+  const page = await openConsole();
+  const figures = page.getByRole('region', { name: 'Money' });
+  await expect(figures).toContainText(`In${formatRupees(money.inPaise)}`);
+  await expectAccessible(page);
+
+  await page.getByRole('main').getByRole('link', { name: 'Transfers 1' }).click();
+  await expect(detail(page)).toContainText(utr);
+  await begin(page, 'Confirm');
+  await page.getByLabel('Amount received').fill('12000');
+  await press(page, 'Confirm ₹12,000');
+  await expect(page.getByText('No transfers are waiting')).toBeVisible();
+
+  await goTo(page, 'Home');
+  await expect(page.getByRole('link', { name: 'Transfers Clear' })).toBeVisible();
+  await expect(page.getByRole('link', { name: 'Refunds 1' })).toBeVisible();
+  await expect(figures).toContainText(`In${formatRupees(money.inPaise + 12_000_00)}`);
+});
+
+test('A failed payout is retried, and the log says who did it and why', async ({
+  actors,
+  openConsole,
+}) => {
+  const creator = await actors.creator({ name: 'Meera Rao' });
+  await as(creator).savePayoutDetails({ ...UPI, upiId: 'refused@local' });
+  const deal = await actors.deal('paid', { creator });
+  const status = async () => (await screenOf({ ...deal, brand: creator })).payout.status;
+  await expect.poll(status).toBe('failed');
+  const page = await openConsole({ section: 'failed-payouts' });
+
+  await begin(page, 'Retry payout');
+  await expect(dialog(page)).toContainText('Send ₹10,000 to Meera Rao again?');
+  await page.getByLabel('Reason').fill('The bank was <b>down</b>.');
+  await press(page, 'Retry payout');
+  await expect(dialog(page)).toBeHidden();
+  await expect.poll(status).toBe('failed');
+  await page.reload();
+  await expect(detail(page).getByText('Refused', { exact: true })).toHaveCount(2);
+
+  await goTo(page, 'Admin log');
+  await expect(page.getByRole('row').nth(1)).toContainText(
+    /Retried a payout to Meera Rao.*Reason: The bank was <b>down<\/b>\..*₹10,000.*\+91/,
+  );
+  await expectAccessible(page);
+});
+
+test('The log comes in pages, and an action that it does not know still reads', async ({
+  actors,
+  openConsole,
+}) => {
+  await actors.brand({ name: 'Kesar Kitchen' });
+  await actors.brand({ name: 'Chai Chaupal' });
+  const page = await openConsole();
+  await page.route('**/admin/log*', async (route) => {
+    const url = new URL(route.request().url());
+    url.searchParams.set('limit', '1');
+    const json = await (await route.fetch({ url: url.href })).json();
+    if (!url.searchParams.get('cursor')) json.items[0].action = 'brand_suspended';
+    await route.fulfill({ json });
+  });
+
+  await goTo(page, 'Admin log');
+  await page.getByRole('button', { name: 'Show more' }).click();
+  await expect(page.getByRole('row')).toContainText([
+    'What and why',
+    'Other action: brand suspended · Chai Chaupal',
+    'Approved the brand Kesar Kitchen',
+  ]);
+});
+
+test('Look-up leads from a UTR to its invoice and creator, and a credit note asks first', async ({
+  actors,
+  openConsole,
+}) => {
+  const { deal, utr } = await reportedTransfer(actors);
+  await as(deal.creator).savePayoutDetails(UPI);
+  const desk = as(await actors.admin());
+  const [waiting] = (await desk.listWaitingTransfers()).items;
+  await desk.confirmTransfer({ transferId: waiting.id, received: '11800' });
+  const page = await openConsole();
+  const find = async (text: string) => {
+    await page.getByLabel('Phone, invoice number or UTR').fill(text);
+    await page.getByRole('button', { name: 'Find' }).click();
+  };
+
+  await find('100% / nobody');
+  await expect(page.getByText('Nothing matches “100% / nobody”')).toBeVisible();
+  await find(`UTR: ${utr}`);
+  await expect(detail(page)).toContainText('Confirmed');
+  await page.getByRole('link', { name: waiting.lines[0].number }).click();
+
+  await begin(page, 'Issue a credit note');
+  await page.getByLabel('Amount before GST').fill('10,001');
+  await press(page, 'Issue a credit note');
+  await expect(dialog(page).getByText('Enter at most ₹10,000.')).toBeVisible();
+  await page.getByLabel('Amount before GST').fill('1k');
+  await page.getByLabel('Reason').fill('One story was not posted.');
+  await expect(dialog(page).getByRole('status')).toContainText('₹1,180 goes back to the payer');
+  await press(page, 'Credit ₹1,180');
+  await expect(page.getByRole('row', { name: /CRN.*One story was not posted/ })).toContainText(
+    '−₹1,180',
+  );
+  await expect(page.getByRole('row', { name: 'After credit notes' })).toContainText('₹10,620');
+  await expectAccessible(page);
+
+  await find(`0${deal.creator.phone.slice(3)}`);
+  await expect(detail(page)).toContainText(
+    /Asha Verma.*Verified.*as•••@oksbi.*Recent payouts.*₹10,000/,
+  );
+  await expect(detail(page)).not.toContainText(UPI.upiId);
+  await page.goBack();
+  await expect(page.getByRole('heading', { name: waiting.lines[0].number })).toBeVisible();
 });

@@ -10,7 +10,7 @@ const field = (page: Page, name: string) => page.getByRole('textbox', { name, ex
 const clipboard = (page: Page) => page.evaluate(() => navigator.clipboard.readText());
 
 async function openInQueue(desk: Page, name: string) {
-  await desk.getByRole('link', { name: 'Referrals' }).click();
+  await desk.getByRole('navigation').getByRole('link', { name: 'Referrals' }).click();
   await desk.getByRole('link', { name }).click();
   return desk.getByRole('article', { name });
 }

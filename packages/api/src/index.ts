@@ -6,6 +6,7 @@ export * from './requests/brands';
 export * from './requests/campaigns';
 export * from './requests/creators';
 export * from './requests/deals';
+export * from './requests/desk';
 export * from './requests/identity';
 export * from './requests/chat';
 export * from './requests/discovery';

@@ -3,6 +3,7 @@ const MB = 1024 * 1024;
 /** Input past one of these is refused, and the refusal names the limit. */
 export const limits = {
   jsonBytes: MB,
+  countedQueueRows: 1000,
   pageRows: 100,
   logoBytes: 2 * MB,
   chatImageBytes: 10 * MB,

@@ -1,6 +1,10 @@
 import type { ErrorCode } from '@seedha/api';
 import { type InputProblem, product, type ReferralFlag } from '@seedha/domain';
+import { homeEn } from './home';
+import { logEn } from './log';
+import { lookUpEn } from './look-up';
 import { moneyEn } from './money';
+import { payoutsEn } from './payouts';
 import { statementsEn } from './statements';
 
 export const en = {
@@ -80,7 +84,11 @@ export const en = {
     rejectHint: 'The brand reads this. Say what to fix before it resubmits.',
     rejectedToast: (name: string): string => `Rejected ${name}`,
   },
+  home: homeEn,
   money: moneyEn,
+  payouts: payoutsEn,
+  lookUp: lookUpEn,
+  log: logEn,
   statements: statementsEn,
   referrals: {
     title: 'Referrals',

@@ -1,6 +1,10 @@
 import { product } from '@seedha/domain';
 import type { Words } from './en';
+import { homeHi } from './home';
+import { logHi } from './log';
+import { lookUpHi } from './look-up';
 import { moneyHi } from './money';
+import { payoutsHi } from './payouts';
 import { statementsHi } from './statements';
 
 /** Model-written. */
@@ -81,7 +85,11 @@ export const hi: Words = {
     rejectHint: 'ब्रांड इसे पढ़ेगा। बताएँ कि दोबारा भेजने से पहले क्या ठीक करना है।',
     rejectedToast: (name): string => `${name} को नामंज़ूर किया`,
   },
+  home: homeHi,
   money: moneyHi,
+  payouts: payoutsHi,
+  lookUp: lookUpHi,
+  log: logHi,
   statements: statementsHi,
   referrals: {
     title: 'रेफ़रल',

@@ -33,3 +33,21 @@ export function useTimeAgo(instant: string): string {
   const past = Math.min(Date.parse(instant), Date.now());
   return dayjs(past).locale(language).fromNow();
 }
+
+const dateTimeIn = (locale: string): Intl.DateTimeFormat =>
+  new Intl.DateTimeFormat(locale, {
+    dateStyle: 'medium',
+    timeStyle: 'short',
+    timeZone: 'Asia/Kolkata',
+  });
+
+const dateTimes: Record<Language, Intl.DateTimeFormat> = {
+  en: dateTimeIn('en-IN'),
+  hi: dateTimeIn('hi-IN'),
+};
+
+/** `6 Jan 2027, 5:30 pm`, in India's time wherever the reader is, as the books are. */
+export function useDateTime(): (instant: string) => string {
+  const [language] = useLanguage();
+  return (instant) => dateTimes[language].format(new Date(instant));
+}

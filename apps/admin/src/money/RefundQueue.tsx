@@ -2,11 +2,12 @@ import { Button, Text, TextInput } from '@mantine/core';
 import { useForm } from '@mantine/form';
 import { useDisclosure } from '@mantine/hooks';
 import { refundSentRequest, type Schemas } from '@seedha/api';
-import { formatPhone, formatRupees } from '@seedha/domain';
+import { formatRupees } from '@seedha/domain';
 import type { ReactNode } from 'react';
 import { api } from '../api/client';
 import { useTimeAgo, useWords } from '../i18n';
 import { validateWith } from '../i18n/problems';
+import { LookUpLink } from '../look-up/LookUpLink';
 import { useAnnouncing } from '../queue/announcing';
 import { ConfirmDialog } from '../queue/dialogs';
 import { paging } from '../queue/paging';
@@ -69,7 +70,12 @@ function RefundDetail({ item, onDecided }: Deciding<Refund>): ReactNode {
   return (
     <Sheet
       title={item.payer.legalName}
-      subtitle={`${formatPhone(item.payer.phone)} · ${refunds.since(age)}`}
+      subtitle={
+        <>
+          <LookUpLink text={item.payer.phone} />
+          {refunds.since(age)}
+        </>
+      }
       actions={<RecordRefund item={item} onDecided={onDecided} />}
     >
       <Figures

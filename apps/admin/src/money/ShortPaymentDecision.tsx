@@ -56,6 +56,7 @@ export function ShortPaymentDecision({
         opened={asking === 'tds'}
         question={short.tdsQuestion(payer)}
         confirmLabel={short.recordTds}
+        effect={<Outcome lines={linesWithTds(form.values, payment)} paise={payment.heldPaise} />}
         request={recordTds}
         onSubmit={form.onSubmit((values) =>
           recordTds.mutate({ params, body: tdsBody(values, payment) }),
@@ -63,7 +64,6 @@ export function ShortPaymentDecision({
         onClose={close}
       >
         <TdsFields form={form} owed={payment} />
-        <Outcome lines={linesWithTds(form.values, payment)} paise={payment.heldPaise} />
       </ConfirmDialog>
       <ReasonDialog
         opened={asking === 'refund'}

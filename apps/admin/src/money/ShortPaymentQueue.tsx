@@ -1,9 +1,10 @@
 import { Text } from '@mantine/core';
 import type { Schemas } from '@seedha/api';
-import { formatPhone, formatRupees } from '@seedha/domain';
+import { formatRupees } from '@seedha/domain';
 import type { ReactNode } from 'react';
 import { api } from '../api/client';
 import { useTimeAgo, useWords } from '../i18n';
+import { LookUpLink } from '../look-up/LookUpLink';
 import { paging } from '../queue/paging';
 import { Queue } from '../queue/Queue';
 import { InvoiceLines } from './InvoiceLines';
@@ -24,7 +25,12 @@ function ShortPaymentDetail({ item, onDecided }: Deciding<ShortPayment>): ReactN
   return (
     <Sheet
       title={item.payer.legalName}
-      subtitle={`${formatPhone(item.payer.phone)} · ${short.started(age)}`}
+      subtitle={
+        <>
+          <LookUpLink text={item.payer.phone} />
+          {short.started(age)}
+        </>
+      }
       actions={<ShortPaymentDecision item={item} onDecided={onDecided} />}
     >
       <Figures

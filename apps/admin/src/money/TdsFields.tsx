@@ -32,7 +32,7 @@ export function TdsFields({ form, owed: { lines } }: TdsFieldsProps): ReactNode 
         {...form.getInputProps('tan')}
       />
       <Group role="group" aria-label={tds.fillAt} gap="xs">
-        <Text size="sm" c="dimmed">
+        <Text size="sm" c="dimmed" w={{ base: '100%', xs: 'auto' }}>
           {tds.fillAt}
         </Text>
         {USUAL_PERCENTS.map((percent) => (

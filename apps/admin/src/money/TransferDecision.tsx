@@ -64,6 +64,14 @@ export function TransferDecision({
             ? transfers.confirmAmount(formatRupees(receivedPaise))
             : transfers.confirm
         }
+        effect={
+          receivedPaise > 0 && (
+            <Outcome
+              lines={linesWithTds(form.values, transfer)}
+              paise={transfer.heldPaise + receivedPaise}
+            />
+          )
+        }
         request={confirm}
         onSubmit={form.onSubmit((values) => {
           const tds = values.hasTds || transfer.tan ? tdsBody(values, transfer) : undefined;
@@ -95,12 +103,6 @@ export function TransferDecision({
           {...form.getInputProps('hasTds', { type: 'checkbox' })}
         />
         {form.values.hasTds && <TdsFields form={form} owed={transfer} />}
-        {receivedPaise > 0 && (
-          <Outcome
-            lines={linesWithTds(form.values, transfer)}
-            paise={transfer.heldPaise + receivedPaise}
-          />
-        )}
       </ConfirmDialog>
       <ReasonDialog
         opened={asking === 'reject'}

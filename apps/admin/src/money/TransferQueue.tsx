@@ -1,8 +1,9 @@
 import type { Schemas } from '@seedha/api';
-import { formatPhone, formatRupees } from '@seedha/domain';
+import { formatRupees } from '@seedha/domain';
 import type { ReactNode } from 'react';
 import { api } from '../api/client';
 import { useTimeAgo, useWords } from '../i18n';
+import { LookUpLink } from '../look-up/LookUpLink';
 import { paging } from '../queue/paging';
 import { Queue } from '../queue/Queue';
 import { InvoiceLines } from './InvoiceLines';
@@ -22,7 +23,12 @@ function TransferDetail({ item, onDecided }: Deciding<Transfer>): ReactNode {
   return (
     <Sheet
       title={item.payer.legalName}
-      subtitle={`${formatPhone(item.payer.phone)} · ${money.transfers.reported(age)}`}
+      subtitle={
+        <>
+          <LookUpLink text={item.payer.phone} />
+          {money.transfers.reported(age)}
+        </>
+      }
       actions={<TransferDecision item={item} onDecided={onDecided} />}
     >
       <Figures

@@ -61,8 +61,10 @@ export function Sheet({ title, subtitle, children, actions }: SheetProps): React
   );
 }
 
+export type Figure = [label: string, value: ReactNode];
+
 /** The few values that a decision turns on. */
-export function Figures({ figures }: { figures: [label: string, value: ReactNode][] }): ReactNode {
+export function Figures({ figures }: { figures: Figure[] }): ReactNode {
   return (
     <Group component="dl" m={0} p="md" gap="8px 40px" align="start" bg="var(--sunken)" bdrs="md">
       {figures.map(([label, value]) => (

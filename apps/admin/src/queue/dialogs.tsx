@@ -6,18 +6,21 @@ import { useWords } from '../i18n';
 import { validateWith } from '../i18n/problems';
 import { ActionFailure } from '../ui/States';
 import type { Tone } from '../ui/theme';
+import classes from './dialogs.module.css';
 
 interface DialogProps {
   opened: boolean;
   question: string;
   confirmLabel: string;
+  tone?: Tone;
   request: { isPending: boolean; error: unknown };
   onClose: () => void;
 }
 
 interface ConfirmDialogProps extends DialogProps {
-  tone?: Tone;
   onSubmit: SubmitEventHandler<HTMLFormElement>;
+  /** What confirming will do, as the form now stands. */
+  effect?: ReactNode;
   children: ReactNode;
 }
 
@@ -30,6 +33,7 @@ export function ConfirmDialog({
   request,
   onClose,
   onSubmit,
+  effect,
   children,
 }: ConfirmDialogProps): ReactNode {
   const words = useWords();
@@ -40,6 +44,7 @@ export function ConfirmDialog({
         <Modal.Body bd="1px solid var(--hairline)" bdrs="lg">
           <form
             noValidate
+            className={classes.form}
             onSubmit={(event) => {
               event.preventDefault();
               onSubmit(event);
@@ -50,15 +55,18 @@ export function ConfirmDialog({
                 {question}
               </Modal.Title>
               {children}
-              <ActionFailure error={request.error} />
-              <Group justify="end" gap="xs">
-                <Button variant="subtle" color="muted" onClick={onClose}>
-                  {words.cancel}
-                </Button>
-                <Button type="submit" color={tone} loading={request.isPending}>
-                  {confirmLabel}
-                </Button>
-              </Group>
+              <Stack className={classes.foot}>
+                {effect}
+                <ActionFailure error={request.error} />
+                <Group justify="end" gap="xs">
+                  <Button variant="subtle" color="muted" onClick={onClose}>
+                    {words.cancel}
+                  </Button>
+                  <Button type="submit" color={tone} loading={request.isPending}>
+                    {confirmLabel}
+                  </Button>
+                </Group>
+              </Stack>
             </Stack>
           </form>
         </Modal.Body>
@@ -72,7 +80,7 @@ interface ReasonDialogProps extends DialogProps {
   onConfirm: (body: { reason: string }) => void;
 }
 
-/** A refusal with its reason. What was typed survives closing the dialog. */
+/** A decision with its reason, by default a refusal. What was typed survives closing the dialog. */
 export function ReasonDialog({ hint, onConfirm, ...dialog }: ReasonDialogProps): ReactNode {
   const words = useWords();
   const form = useForm({
@@ -80,7 +88,7 @@ export function ReasonDialog({ hint, onConfirm, ...dialog }: ReasonDialogProps):
     validate: validateWith(reasonRequest, words),
   });
   return (
-    <ConfirmDialog {...dialog} tone="danger" onSubmit={form.onSubmit((body) => onConfirm(body))}>
+    <ConfirmDialog tone="danger" {...dialog} onSubmit={form.onSubmit((body) => onConfirm(body))}>
       <Textarea
         data-autofocus
         label={words.queue.reason}

@@ -1,20 +1,28 @@
 import { AppShell, Burger, Group, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import type { ReactNode } from 'react';
+import { Home } from '../home/Home';
 import { useWords } from '../i18n';
 import { Preferences } from '../ui/Preferences';
 import { Wordmark } from '../ui/Wordmark';
 import { Account } from './Account';
 import { useAddress } from './address';
 import { Navigation } from './Navigation';
-import { sections } from './sections';
+import { type Section, sections } from './sections';
 import classes from './Shell.module.css';
+
+const home: Section = {
+  id: 'home',
+  icon: 'home',
+  title: (words): string => words.home.title,
+  Screen: Home,
+};
 
 export function Shell({ adminPhone }: { adminPhone: string }): ReactNode {
   const words = useWords();
   const [isMenuOpen, menu] = useDisclosure();
   const { queueId } = useAddress();
-  const current = sections.find((section) => section.id === queueId) ?? sections[0];
+  const current = sections.find((section) => section.id === queueId) ?? home;
 
   return (
     <AppShell
@@ -51,7 +59,7 @@ export function Shell({ adminPhone }: { adminPhone: string }): ReactNode {
         className={classes.navigation}
         mod={{ open: isMenuOpen }}
       >
-        <Navigation current={current} onChoose={menu.close} />
+        <Navigation sections={[home, ...sections]} current={current} onChoose={menu.close} />
         <Account phone={adminPhone} />
       </AppShell.Navbar>
 

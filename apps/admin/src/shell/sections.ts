@@ -1,6 +1,11 @@
 import type { ComponentType } from 'react';
+import type { QueueSizes } from '../api/home';
 import { BrandQueue } from '../brands/BrandQueue';
 import type { Words } from '../i18n';
+import { AdminLog } from '../log/AdminLog';
+import { LOOK_UP } from '../look-up/address';
+import { LookUp } from '../look-up/LookUp';
+import { FailedPayoutQueue } from '../money/FailedPayoutQueue';
 import { RefundQueue } from '../money/RefundQueue';
 import { ShortPaymentQueue } from '../money/ShortPaymentQueue';
 import { TransferQueue } from '../money/TransferQueue';
@@ -15,16 +20,20 @@ export interface Section {
   id: string;
   /** Its heading in the navigation. Those with none come first. */
   group?: (typeof groups)[number];
+  /** Its size, shown on Home and in the navigation. */
+  queue?: keyof QueueSizes;
   icon: IconName;
   title: (words: Words) => string;
   Screen: ComponentType<{ queueId: string }>;
 }
 
-/** The side navigation, in order. The first opens by default. */
-export const sections: [Section, ...Section[]] = [
+/** The side navigation, in order, after Home. */
+export const sections: Section[] = [
+  { id: LOOK_UP, icon: 'search', title: (words): string => words.lookUp.title, Screen: LookUp },
   {
     id: 'brands',
     group: 'review',
+    queue: 'brands',
     icon: 'brand',
     title: (words): string => words.brands.title,
     Screen: BrandQueue,
@@ -32,6 +41,7 @@ export const sections: [Section, ...Section[]] = [
   {
     id: 'referrals',
     group: 'review',
+    queue: 'referrals',
     icon: 'gift',
     title: (words): string => words.referrals.title,
     Screen: ReferralQueue,
@@ -39,6 +49,7 @@ export const sections: [Section, ...Section[]] = [
   {
     id: 'transfers',
     group: 'money',
+    queue: 'transfers',
     icon: 'bank',
     title: (words): string => words.money.transfers.title,
     Screen: TransferQueue,
@@ -53,6 +64,7 @@ export const sections: [Section, ...Section[]] = [
   {
     id: 'short-payments',
     group: 'money',
+    queue: 'shortPayments',
     icon: 'half',
     title: (words): string => words.money.short.title,
     Screen: ShortPaymentQueue,
@@ -60,8 +72,24 @@ export const sections: [Section, ...Section[]] = [
   {
     id: 'refunds',
     group: 'money',
+    queue: 'refunds',
     icon: 'refund',
     title: (words): string => words.money.refunds.title,
     Screen: RefundQueue,
+  },
+  {
+    id: 'failed-payouts',
+    group: 'money',
+    queue: 'failedPayouts',
+    icon: 'alert',
+    title: (words): string => words.payouts.title,
+    Screen: FailedPayoutQueue,
+  },
+  {
+    id: 'log',
+    group: 'records',
+    icon: 'log',
+    title: (words): string => words.log.title,
+    Screen: AdminLog,
   },
 ];

@@ -10,8 +10,8 @@ interface MessageProps {
   tone: Tone;
   title: string;
   hint: string;
-  /** The next step. */
-  children: ReactNode;
+  /** The next step, unless it is already on the page. */
+  children?: ReactNode;
 }
 
 /** Fills a pane that has nothing else to show. */

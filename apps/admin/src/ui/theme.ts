@@ -130,6 +130,7 @@ export const theme = createTheme({
         h: 24,
         lts: 0,
         flex: 'none',
+        miw: 'max-content',
       },
     }),
     Button: Button.extend({

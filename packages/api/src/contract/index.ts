@@ -5,6 +5,7 @@ import { campaignsApi } from './campaigns';
 import { chatApi } from './chat';
 import { creatorsApi } from './creators';
 import { dealsApi } from './deals';
+import { deskApi } from './desk';
 import { discoveryApi } from './discovery';
 import { filesApi } from './files';
 import { identityApi } from './identity';
@@ -35,4 +36,5 @@ export const api = {
   referrals: referralsApi,
   books: booksApi,
   overview: overviewApi,
+  desk: deskApi,
 };

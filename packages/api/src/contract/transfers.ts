@@ -46,7 +46,7 @@ const bill = z
   })
   .meta({ id: 'Bill' });
 
-const payer = z.object({ legalName: z.string(), phone: z.string() });
+export const payer = z.object({ legalName: z.string(), phone: z.string() });
 
 const owedPayment = z.object({
   paymentId: uuid,

@@ -1,6 +1,8 @@
+import { startOfDay } from '../calendar';
 import { knownCity } from '../india/cities';
 import { isGstin } from '../india/gstin';
 import { limits } from '../limits';
+import { invoiceNumber } from '../money/gst';
 import { matching, typedInput, type Input } from './typed';
 
 export const phoneInput: Input<string> = typedInput('phone_invalid', (text) => {
@@ -34,6 +36,25 @@ export const ifscInput: Input<string> = typedInput('ifsc_invalid', (text) =>
 export const utrInput: Input<string> = typedInput('utr_invalid', (text) =>
   matching(bareReference(text), /^[A-Z0-9]{12,22}$/),
 );
+
+const DOCUMENT_NUMBER =
+  /^(?:INVOICE(?: NO| NUMBER)? ?)?(INV|CRN)? ?(?:20)?(\d\d) ?(?:20)?(\d\d) ?(\d{1,7})$/;
+
+/** An invoice's or credit note's number, with any separators or none: `inv 2026-27 42`. */
+export const invoiceNumberInput: Input<string> = typedInput('invalid', (text) => {
+  const words = text
+    .toUpperCase()
+    .replace(/\.PDF$/, '')
+    .replace(/[ /\\_.:#-]+/g, ' ')
+    .trim();
+  const [, series, from, to, serial] = DOCUMENT_NUMBER.exec(words) ?? [];
+  if (!from || Number(to) !== Number(from) + 1) return undefined;
+  return invoiceNumber(
+    startOfDay(`20${from}-04-01`),
+    Number(serial),
+    series === 'CRN' ? 'CRN' : 'INV',
+  );
+});
 
 export const tanInput: Input<string> = typedInput('tan_invalid', (text) =>
   matching(bareReference(text), /^[A-Z]{4}\d{5}[A-Z]$/),

@@ -9,6 +9,7 @@ import { CreditNotes } from './invoices/credit-notes.service';
 import { InvoiceFiles } from './invoices/invoice-files.service';
 import { InvoicesController } from './invoices/invoices.controller';
 import { Invoicing } from './invoices/invoicing.service';
+import { LedgerTotals } from './ledger-totals.service';
 import { Ledger } from './ledger.service';
 import { Bills } from './payments/bills.service';
 import { Checkout } from './payments/checkout.service';
@@ -18,6 +19,7 @@ import { Refunds } from './payments/refunds.service';
 import { Settlement } from './payments/settlement.service';
 import { EarningsController } from './payouts/earnings.controller';
 import { Earnings } from './payouts/earnings.service';
+import { FailedPayoutsController } from './payouts/failed-payouts.controller';
 import { PayoutAttempts } from './payouts/payout-attempts.service';
 import { PayoutDetails } from './payouts/payout-details.service';
 import { Payouts } from './payouts/payouts.service';
@@ -36,12 +38,14 @@ import { Transfers } from './transfers/transfers.service';
     InvoicesController,
     PaymentsController,
     EarningsController,
+    FailedPayoutsController,
     BankStatementsController,
     TransfersController,
     MoneyDeskController,
   ],
   providers: [
     Ledger,
+    LedgerTotals,
     Invoicing,
     InvoiceFiles,
     CreditNotes,
@@ -60,6 +64,6 @@ import { Transfers } from './transfers/transfers.service';
     PayoutDetails,
     Earnings,
   ],
-  exports: [Invoicing, InvoiceFiles, Earnings, Payouts],
+  exports: [LedgerTotals, Invoicing, InvoiceFiles, Earnings, Payouts],
 })
 export class BillingModule {}

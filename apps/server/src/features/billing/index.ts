@@ -6,6 +6,7 @@ export {
   invoicePage,
   type InvoiceFilters,
 } from './invoices/invoice-lists';
+export { LedgerTotals, type Flow } from './ledger-totals.service';
 export { Invoicing } from './invoices/invoicing.service';
 export {
   PaymentGateway,
@@ -15,6 +16,8 @@ export {
   type PayoutState,
 } from './payment-gateway';
 export { paymentOfDeal } from './payments/payment-summary';
+export { payoutsWithUtr } from './payouts/payout-history';
+export { paymentsWithPayer } from './transfers/owed-payments';
 export { Earnings } from './payouts/earnings.service';
 export { Payouts } from './payouts/payouts.service';
-export { dueOnInvoice } from './invoices/amounts';
+export { dueOnInvoice, taxableOnInvoice } from './invoices/amounts';

@@ -9,6 +9,8 @@ import { NotificationsModule } from '../notifications';
 import { CampaignScreens } from './campaign-screens.service';
 import { Dashboards } from './dashboards.service';
 import { DealScreen } from './deal-screen.service';
+import { DeskController } from './desk/desk.controller';
+import { LookUp } from './desk/look-up.service';
 import { HomeController } from './home.controller';
 import { WorkController } from './work.controller';
 
@@ -22,7 +24,7 @@ import { WorkController } from './work.controller';
     CampaignsModule,
     BillingModule,
   ],
-  controllers: [HomeController, WorkController],
-  providers: [CampaignScreens, Dashboards, DealScreen],
+  controllers: [HomeController, WorkController, DeskController],
+  providers: [CampaignScreens, Dashboards, DealScreen, LookUp],
 })
 export class OverviewModule {}

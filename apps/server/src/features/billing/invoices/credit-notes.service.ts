@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import type { api } from '@seedha/api/contract';
-import { creditedGst, limits, stateOfGstin } from '@seedha/domain';
+import { cashFreed, creditedGst, creditLimit, stateOfGstin } from '@seedha/domain';
 import {
   AppError,
   Clock,
@@ -63,10 +63,7 @@ export class CreditNotes {
         .select([taxableOnInvoice.as('taxablePaise'), dueOnInvoice.as('duePaise')])
         .where('id', '=', invoiceId)
         .executeTakeFirstOrThrow();
-      // An unpaid invoice must keep something to pay, since only a payment releases the creator's money.
-      const limit = settled
-        ? left.taxablePaise
-        : Math.max(left.taxablePaise - limits.minDealPaise, 0);
+      const limit = creditLimit(left.taxablePaise, settled !== undefined);
       if (amount > limit)
         throw new AppError('invalid_input', {
           fields: [{ field: 'amount', code: 'amount_too_large', limit }],
@@ -100,8 +97,7 @@ export class CreditNotes {
       });
 
       if (settled) {
-        // The payer gets back only cash that it sent. Beyond that, the note undoes the tax that it deducted.
-        const cashPaise = Math.min(note.totalPaise, Math.max(left.duePaise - settled.tdsPaise, 0));
+        const cashPaise = cashFreed(note.totalPaise, { ...left, tdsPaise: settled.tdsPaise });
         const posting = { sourceId: note.id, dealId, paymentId: settled.id };
         await this.ledger.post(tx, 'creditFreedCash', { ...posting, amountPaise: cashPaise });
         await this.ledger.post(tx, 'creditUndidTds', {

@@ -1,7 +1,17 @@
 import { Injectable } from '@nestjs/common';
 import { DAY_MS, later, MINUTE_MS } from '@seedha/domain';
 import type { Updateable } from 'kysely';
-import { Clock, Database, newId, Secrets, type Row, type Tables, type Tx } from '../../../platform';
+import {
+  AppError,
+  Clock,
+  Database,
+  found,
+  newId,
+  Secrets,
+  type Row,
+  type Tables,
+  type Tx,
+} from '../../../platform';
 import { Notifier } from '../../notifications';
 import { Ledger } from '../ledger.service';
 import { payoutFailed, payoutSent } from '../notices';
@@ -45,7 +55,19 @@ export class PayoutAttempts {
     );
   }
 
-  private async attemptToFollow(tx: Tx, payout: Payout): Promise<Attempt | undefined> {
+  /** Tries details that have failed before, for when the bank was at fault. A hold still applies. */
+  async startAgain(tx: Tx, payoutId: string): Promise<void> {
+    const payout = await lockPayout(tx, payoutId);
+    // A payout stands as failed only while every attempt at it has.
+    if (payout.status !== 'failed') throw new AppError('already_decided');
+    await this.attemptToFollow(tx, payout, { despiteFailure: true });
+  }
+
+  private async attemptToFollow(
+    tx: Tx,
+    payout: Payout,
+    { despiteFailure = false } = {},
+  ): Promise<Attempt | undefined> {
     const attempts = await tx
       .selectFrom('payoutAttempts')
       .selectAll()
@@ -59,7 +81,8 @@ export class PayoutAttempts {
       .selectAll()
       .where('payeeId', '=', payout.payeeId)
       .executeTakeFirst();
-    if (!details || attempts.some((failed) => failed.detailsVersion === details.version)) {
+    const haveFailed = attempts.some((failed) => failed.detailsVersion === details?.version);
+    if (!details || (haveFailed && !despiteFailure)) {
       await updatePayout(tx, payout, { nextCheckAt: null });
       return undefined;
     }
@@ -137,13 +160,15 @@ export class PayoutAttempts {
   }
 }
 
-function lockPayout(tx: Tx, id: string): Promise<Payout> {
-  return tx
-    .selectFrom('payouts')
-    .selectAll()
-    .where('id', '=', id)
-    .forNoKeyUpdate()
-    .executeTakeFirstOrThrow();
+async function lockPayout(tx: Tx, id: string): Promise<Payout> {
+  return found(
+    await tx
+      .selectFrom('payouts')
+      .selectAll()
+      .where('id', '=', id)
+      .forNoKeyUpdate()
+      .executeTakeFirst(),
+  );
 }
 
 async function updatePayout(

@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { later, MINUTE_MS } from '@seedha/domain';
 import { anyOf, Clock, Database, Jobs, newId, type Job, type Tx } from '../../../platform';
 import type { Deal } from '../../deals';
+import { Admins } from '../../identity';
 import { Notifier } from '../../notifications';
 import { Ledger } from '../ledger.service';
 import { payoutNeedsDetails } from '../notices';
@@ -28,7 +29,8 @@ export class Payouts {
     private readonly clock: Clock,
     private readonly notifier: Notifier,
     private readonly ledger: Ledger,
-    attempts: PayoutAttempts,
+    private readonly admins: Admins,
+    private readonly attempts: PayoutAttempts,
     jobs: Jobs,
   ) {
     this.advancing = jobs.define(
@@ -88,6 +90,19 @@ export class Payouts {
   /** As a job, it looks after the new details commit, and so misses no payout made meanwhile. */
   resume(tx: Tx, payeeId: string): Promise<void> {
     return this.resuming.enqueue(tx, { payeeId });
+  }
+
+  retry(adminId: string, payoutId: string, reason: string): Promise<void> {
+    return this.db.inTransaction(async (tx) => {
+      await this.attempts.startAgain(tx, payoutId);
+      await this.advancing.enqueue(tx, { payoutId });
+      await this.admins.logAction(tx, {
+        adminId,
+        action: 'payout_retried',
+        subjectId: payoutId,
+        reason,
+      });
+    });
   }
 
   private queueUnsent(payeeId: string): Promise<void> {

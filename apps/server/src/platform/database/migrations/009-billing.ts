@@ -88,6 +88,7 @@ create table transfers (
   submitted_at timestamptz not null
 );
 create unique index on transfers (utr) where status <> 'rejected';
+create index on transfers (utr);
 create index on transfers (payment_id);
 create index on transfers (id) where status = 'waiting';
 
@@ -157,6 +158,7 @@ create table payouts (
   created_at timestamptz not null
 );
 create index on payouts (payee_id, id) include (status, amount_paise);
+create index on payouts (id) where status = 'failed';
 create index on payouts (next_check_at) where next_check_at is not null;
 
 create table payout_attempts (
@@ -173,5 +175,6 @@ create table payout_attempts (
   sent_at timestamptz
 );
 create index on payout_attempts (payout_id);
+create index on payout_attempts (utr);
 create unique index on payout_attempts (payout_id) where status <> 'failed';
 `;

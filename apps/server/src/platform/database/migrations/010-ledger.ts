@@ -22,4 +22,13 @@ create table ledger (
 create index on ledger (payment_id) where payment_id is not null;
 create trigger append_only before update or delete or truncate on ledger
   execute function refuse_change();
+
+-- The ledger summed up to a position. It is only a shortcut: emptied, it fills again.
+create table ledger_totals (
+  through bigint not null,
+  debit ledger_account not null,
+  credit ledger_account not null,
+  amount_paise bigint not null,
+  primary key (through, debit, credit)
+);
 `;
