@@ -1,5 +1,6 @@
 import type { ErrorCode } from '@seedha/api';
 import { type InputProblem, product, type ReferralFlag } from '@seedha/domain';
+import { booksEn } from './books';
 import { homeEn } from './home';
 import { logEn } from './log';
 import { lookUpEn } from './look-up';
@@ -84,6 +85,7 @@ export const en = {
     rejectHint: 'The brand reads this. Say what to fix before it resubmits.',
     rejectedToast: (name: string): string => `Rejected ${name}`,
   },
+  books: booksEn,
   home: homeEn,
   money: moneyEn,
   payouts: payoutsEn,

@@ -1,5 +1,6 @@
 import { product } from '@seedha/domain';
 import type { Words } from './en';
+import { booksHi } from './books';
 import { homeHi } from './home';
 import { logHi } from './log';
 import { lookUpHi } from './look-up';
@@ -85,6 +86,7 @@ export const hi: Words = {
     rejectHint: 'ब्रांड इसे पढ़ेगा। बताएँ कि दोबारा भेजने से पहले क्या ठीक करना है।',
     rejectedToast: (name): string => `${name} को नामंज़ूर किया`,
   },
+  books: booksHi,
   home: homeHi,
   money: moneyHi,
   payouts: payoutsHi,

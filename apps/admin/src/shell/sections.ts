@@ -1,5 +1,7 @@
 import type { ComponentType } from 'react';
 import type { QueueSizes } from '../api/home';
+import { Gstr1Page } from '../books/Gstr1Page';
+import { RegisterPage } from '../books/RegisterPage';
 import { BrandQueue } from '../brands/BrandQueue';
 import type { Words } from '../i18n';
 import { AdminLog } from '../log/AdminLog';
@@ -84,6 +86,20 @@ export const sections: Section[] = [
     icon: 'alert',
     title: (words): string => words.payouts.title,
     Screen: FailedPayoutQueue,
+  },
+  {
+    id: 'gstr1',
+    group: 'records',
+    icon: 'percent',
+    title: (words): string => words.books.gstr1.title,
+    Screen: Gstr1Page,
+  },
+  {
+    id: 'payout-register',
+    group: 'records',
+    icon: 'book',
+    title: (words): string => words.books.register.title,
+    Screen: RegisterPage,
   },
   {
     id: 'log',

@@ -27,6 +27,7 @@ const outdatedBy: Record<Change, Path[]> = {
     '/notifications',
     '/brands/{brandId}',
     '/me/referrals',
+    '/me/tax',
     ...dashboards,
     ...money,
   ],

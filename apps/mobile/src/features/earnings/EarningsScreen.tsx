@@ -8,6 +8,8 @@ import {
   EmptyState,
   Heading,
   itemsOf,
+  ListCard,
+  ListRow,
   PagedList,
   Row,
   Screen,
@@ -19,6 +21,7 @@ import {
 } from '@/ui';
 import { DetailsCard } from './DetailsCard';
 import { EarningsCard } from './EarningsCard';
+import { earningsPaths } from './paths';
 import { PayoutRow } from './PayoutRow';
 import { PayoutTable } from './PayoutTable';
 import { useEarnings, type Earnings } from './useEarnings';
@@ -39,6 +42,9 @@ function Summary({ summary, payouts }: Earnings): ReactNode {
         </Text>
       )}
       <DetailsCard earnings={summary} />
+      <ListCard>
+        <ListRow title={t('tax.title')} subtitle={t('tax.summary')} href={earningsPaths.tax} />
+      </ListCard>
     </>
   );
 }

@@ -1,3 +1,6 @@
 import { appPaths } from '@seedha/api';
 
-export const earningsPaths = { details: `${appPaths.earnings}/details` } as const;
+export const earningsPaths = {
+  details: `${appPaths.earnings}/details`,
+  tax: `${appPaths.earnings}/tax`,
+} as const;
