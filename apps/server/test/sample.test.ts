@@ -145,6 +145,19 @@ test.each([
   }
 });
 
+test('the agency has a team and a waiting invitation, and its accountant has bills', async () => {
+  const owner = await signIn(site, offered.agency.phone);
+  const { items } = await dataOf(owner.api.GET('/me/team'));
+  const grants = items.flatMap((teammate) => teammate.grants);
+  expect(new Set(grants.map(({ role, status }) => `${status} ${role}`))).toEqual(
+    new Set(['active manager', 'active viewer', 'active finance', 'invited manager']),
+  );
+
+  const accountant = await signIn(site, offered.accountant.phone);
+  const brands = (await dataOf(accountant.api.GET('/me/brands'))).items;
+  expect(brands.filter(({ unpaidCount }) => unpaidCount > 0)).toHaveLength(3);
+});
+
 test('the reviewer has a change and two new brands waiting', async () => {
   const { api } = await new Actors(site).admin();
   const { items } = await dataOf(api.GET('/admin/brand-submissions'));

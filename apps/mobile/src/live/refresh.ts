@@ -6,7 +6,12 @@ type Path = keyof ApiPaths;
 type Change = Exclude<LiveEvent['type'], 'ping' | 'sync'>;
 type Key = readonly [method?: string, path?: Path, init?: { params?: { path?: object } }];
 
-const dashboards: Path[] = ['/me/dashboard', '/brands/{brandId}/dashboard'];
+const dashboards: Path[] = [
+  '/me/dashboard',
+  '/me/brands',
+  '/brands/{brandId}/dashboard',
+  '/brands/{brandId}/activity',
+];
 const money: Path[] = [
   '/me/earnings',
   '/brands/{brandId}/invoices',
@@ -28,6 +33,7 @@ const outdatedBy: Record<Change, Path[]> = {
     '/brands/{brandId}',
     '/me/referrals',
     '/me/tax',
+    '/me/team',
     ...dashboards,
     ...money,
   ],

@@ -5,11 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { api, queryClient } from '@/api';
 import { session } from '@/api/session';
+import { useAccessChanges } from '@/features/team/useAccessChanges';
 import { useStore } from '@/lib/store';
 import { Column, QueryState, useColors } from '@/ui';
-import { MeContext, useMe, useSide } from './account';
+import { MeContext, useActiveBrand, useMe, useSide } from './account';
 import { rememberInvitation } from './invitation';
-import { accountPaths, isWithin, setupPath, sideOf } from './paths';
+import { accountPaths, isBeyondRole, isWithin, setupPath, sideOf } from './paths';
 import { landingPath, rememberLink } from './pendingLink';
 
 export function useIsSignedIn(): boolean {
@@ -82,9 +83,23 @@ function OwnSideOnly({ children }: PropsWithChildren): ReactNode {
   return (sideOf(path) ?? side) === side ? children : <Redirect href={appPaths.home} />;
 }
 
+function OwnRoleOnly({ children }: PropsWithChildren): ReactNode {
+  const me = useMe();
+  const brand = useActiveBrand();
+  const path = usePathname();
+  const isBarred = useSide() === 'brand' && brand && isBeyondRole(path, brand, me);
+  return isBarred ? <Redirect href={appPaths.billing} /> : children;
+}
+
 function SetUpAlready({ children }: PropsWithChildren): ReactNode {
   const next = setupPath(useMe());
-  return next ? <Redirect href={next} /> : <OwnSideOnly>{children}</OwnSideOnly>;
+  useAccessChanges();
+  if (next) return <Redirect href={next} />;
+  return (
+    <OwnSideOnly>
+      <OwnRoleOnly>{children}</OwnRoleOnly>
+    </OwnSideOnly>
+  );
 }
 
 /** The app proper. Someone who arrives signed out comes back to the same screen afterwards. */

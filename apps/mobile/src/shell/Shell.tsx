@@ -9,6 +9,7 @@ import { HeaderActions } from './HeaderActions';
 import { SideRail } from './SideRail';
 import { TabBar } from './TabBar';
 import { tabPaths } from './tabs';
+import { useTabs } from './useTabs';
 import { WorkspaceSwitcher } from './WorkspaceSwitcher';
 
 const phoneHeader = { headerActions: <HeaderActions />, switcher: <WorkspaceSwitcher /> };
@@ -19,13 +20,15 @@ export function Shell(): ReactNode {
   useOutboxDelivery();
   usePush();
   const isWide = useIsWide();
-  const isAtTab = tabPaths.includes(usePathname());
-  const hasTabBar = isAtTab && !isWide;
+  const path = usePathname();
+  const [firstTab, secondTab] = useTabs();
+  const hasTabBar = tabPaths.includes(path) && !isWide && secondTab !== undefined;
+  const isFirst = path === firstTab?.path;
   return (
     <Row grow gap="none" align="stretch">
       {isWide && <SideRail />}
       <Column grow gap="none">
-        <ScreenChrome value={{ hasTabBar, ...(!isWide && phoneHeader) }}>
+        <ScreenChrome value={{ hasTabBar, isFirst, ...(!isWide && phoneHeader) }}>
           <Navigator instant={tabPaths} />
         </ScreenChrome>
         {hasTabBar && <TabBar />}

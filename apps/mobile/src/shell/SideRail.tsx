@@ -1,12 +1,14 @@
 import { appPaths } from '@seedha/api';
 import { usePathname } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
+import UserCog from 'lucide-react-native/icons/user-cog';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useOwnBrands } from '@/features/team';
 import { tabLink } from '@/platform/navigation';
-import { useMe } from '@/session';
+import { useMe, useSide } from '@/session';
 import { isWithin } from '@/session/paths';
 import {
   Column,
@@ -69,6 +71,9 @@ export function SideRail(): ReactNode {
   const path = usePathname();
   const { unreadNotifications } = useMe();
   const atNotifications = path === appPaths.notifications;
+  const atTeam = path === appPaths.team;
+  const isOwner = useOwnBrands().length > 0;
+  const hasTeam = useSide() === 'brand' && isOwner;
   return (
     <View
       role="navigation"
@@ -112,12 +117,22 @@ export function SideRail(): ReactNode {
             path={appPaths.notifications}
           />
         </Column>
-        <RailItem
-          label={t('nav.profile')}
-          leading={<WorkspaceAvatar size={28} />}
-          isCurrent={isWithin(path, appPaths.profile) || isWithin(path, appPaths.brandProfile)}
-          path={appPaths.profile}
-        />
+        <Column gap="xs">
+          {hasTeam && (
+            <RailItem
+              label={t('nav.team')}
+              leading={<Icon icon={UserCog} tone={atTeam ? 'primary' : 'muted'} />}
+              isCurrent={atTeam}
+              path={appPaths.team}
+            />
+          )}
+          <RailItem
+            label={t('nav.profile')}
+            leading={<WorkspaceAvatar size={28} />}
+            isCurrent={isWithin(path, appPaths.profile) || isWithin(path, appPaths.brandProfile)}
+            path={appPaths.profile}
+          />
+        </Column>
       </ScrollView>
     </View>
   );

@@ -1,6 +1,7 @@
 import { appPaths, type Schemas } from '@seedha/api';
 import { router, usePathname } from 'expo-router';
 import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -49,7 +50,7 @@ export function WorkspaceAvatar({ size }: { size: number }): ReactNode {
 
 /** Shown to an agency, and to anyone else with more than one workspace. */
 export function WorkspaceSwitcher(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['common', 'team']);
   const colors = useColors();
   const isWide = useIsWide();
   const { creator, agency, workspaces } = useMe();
@@ -61,9 +62,8 @@ export function WorkspaceSwitcher(): ReactNode {
 
   const describe = (workspace: Workspace): string | undefined => {
     if (!isBrand(workspace)) return t('workspace.creator');
-    return workspace.reviewStatus === 'approved'
-      ? undefined
-      : t(`review.${workspace.reviewStatus}`);
+    if (workspace.reviewStatus !== 'approved') return t(`review.${workspace.reviewStatus}`);
+    return workspace.role === 'owner' ? undefined : t(`team:roles.${workspace.role}`);
   };
   const choose = (id: string): void => {
     const side = id === creator?.id ? 'creator' : 'brand';
@@ -72,9 +72,9 @@ export function WorkspaceSwitcher(): ReactNode {
     // A tab can show any brand. Other screens are about one thing of the last brand's.
     if (!tabs[side].some((tab) => tab.path === path)) openTab(appPaths.home);
   };
-  const addBrand = (): void => {
+  const open = (target: string): void => {
     setIsOpen(false);
-    router.push(accountPaths.newBrand);
+    router.push(target);
   };
 
   return (
@@ -100,14 +100,24 @@ export function WorkspaceSwitcher(): ReactNode {
         title={t('workspace.switch')}
         onClose={() => setIsOpen(false)}
         footer={
-          agency && (
-            <Button
-              variant="secondary"
-              icon={Plus}
-              label={t('workspace.addBrand')}
-              onPress={addBrand}
-            />
-          )
+          <>
+            {workspaces.length > 1 && (
+              <Button
+                variant="secondary"
+                icon={LayoutGrid}
+                label={t('team:all.title')}
+                onPress={() => open(appPaths.allBrands)}
+              />
+            )}
+            {agency && (
+              <Button
+                variant="outline"
+                icon={Plus}
+                label={t('workspace.addBrand')}
+                onPress={() => open(accountPaths.newBrand)}
+              />
+            )}
+          </>
         }
       >
         <OptionList

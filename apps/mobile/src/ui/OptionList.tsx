@@ -13,16 +13,21 @@ import { Touchable } from './Touchable';
 const searchFrom = 8;
 const mostShown = 50;
 
-interface OptionListProps {
+interface OptionListProps<Value extends string> {
   label: string;
   /** `keywords` are other names that search finds it by. */
-  options: readonly (Option<string> & { leading?: ReactNode; keywords?: string })[];
+  options: readonly (Option<Value> & { leading?: ReactNode; keywords?: string })[];
   value: string | null | undefined;
-  onChange: (value: string) => void;
+  onChange: (value: Value) => void;
 }
 
 /** A list to choose one from, for a sheet. A long one gets a search box. */
-export function OptionList({ label, options, value, onChange }: OptionListProps): ReactNode {
+export function OptionList<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+}: OptionListProps<Value>): ReactNode {
   const { t } = useTranslation();
   const { primarySoft } = useColors();
   const { height } = useWindowDimensions();

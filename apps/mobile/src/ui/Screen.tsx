@@ -20,6 +20,8 @@ export const ScreenChrome = createContext<{
   headerActions?: ReactNode;
   switcher?: ReactNode;
   hasTabBar: boolean;
+  /** The screen that this person starts on, so there is nothing to go back to. */
+  isFirst?: boolean;
 }>({ hasTabBar: false });
 
 export function goBack(fallback: string): void {
@@ -47,7 +49,7 @@ export interface ScreenProps {
 export function Screen({
   title,
   subtitle,
-  back,
+  back: parent,
   leading,
   actions,
   footer,
@@ -62,6 +64,7 @@ export function Screen({
   const gutter = useGutter();
   const insets = useSafeAreaInsets();
   const chrome = use(ScreenChrome);
+  const back = chrome.isFirst ? undefined : parent;
   const refreshControl = useRefreshControl(onRefresh);
   const scroller = useRef<ScrollView>(null);
   const { savedOffset, onScroll } = useScrollMemory();

@@ -7,6 +7,7 @@ export const offered = {
   kavita: { phone: '+919000000003', name: 'कविता यादव', role: 'creator' },
   brand: { phone: '+919000000002', name: 'Chai Chowk', role: 'brand' },
   agency: { phone: '+919000000004', name: 'Patang Dor Media', role: 'agency' },
+  accountant: { phone: '+919000000005', name: 'Suresh Iyer', role: 'accountant' },
   admin: { phone: SAMPLE_ADMIN_PHONE, name: 'Reviewer', role: 'admin' },
 } as const;
 

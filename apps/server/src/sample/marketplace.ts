@@ -6,6 +6,7 @@ import { creatorsJoin } from './chapters/creators';
 import { notificationsAreRead } from './chapters/notifications';
 import { referralsAreDecided } from './chapters/referrals';
 import { brandsShortlist } from './chapters/shortlists';
+import { agencyHires } from './chapters/team';
 import { transfers } from './chapters/transfers';
 import type { Chapter } from './story';
 
@@ -13,6 +14,7 @@ import type { Chapter } from './story';
 export const chapters: Chapter[] = [
   creatorsJoin,
   brandsJoin,
+  agencyHires,
   campaignsRun,
   applicationsAndDeals,
   transfers,

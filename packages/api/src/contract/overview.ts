@@ -171,7 +171,7 @@ export const overviewApi = endpoints({
           z.object({
             phone: z.string(),
             name: z.string(),
-            role: z.enum(['creator', 'brand', 'agency', 'admin']),
+            role: z.enum(['creator', 'brand', 'agency', 'accountant', 'admin']),
           }),
         ),
       })

@@ -15,7 +15,7 @@ export const replyShapes = {
   '/campaigns/{campaignId}': 'd9abdba4',
   '/campaigns/{campaignId}/applications': '1e9277a7',
   '/campaigns/{campaignId}/editable': 'bb46a4f1',
-  '/config': 'ee0736ad',
+  '/config': 'cccf32b1',
   '/deals/{dealId}': 'e6750de3',
   '/me': '4abd93c3',
   '/me/brands': '7d237aa9',

@@ -2,25 +2,13 @@ import { chooseRoleRequest } from '@seedha/api';
 import { userRoles } from '@seedha/domain';
 import Building from 'lucide-react-native/icons/building-2';
 import Camera from 'lucide-react-native/icons/camera';
-import IndianRupee from 'lucide-react-native/icons/indian-rupee';
-import Smartphone from 'lucide-react-native/icons/smartphone';
 import Store from 'lucide-react-native/icons/store';
-import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { client } from '@/api';
 import { invitationCode } from '@/session/invitation';
-import {
-  Button,
-  CardChoiceField,
-  CheckboxField,
-  Column,
-  Heading,
-  Point,
-  Screen,
-  TextField,
-  useRequestForm,
-} from '@/ui';
+import { Button, CardChoiceField, Screen, TextField, useRequestForm } from '@/ui';
+import { Consent } from './Consent';
 import { SignOutButton } from './SignOutButton';
 
 const roleIcons = { creator: Camera, brand: Store, agency: Building };
@@ -56,16 +44,7 @@ export function RoleScreen(): ReactNode {
         autoCapitalize="characters"
         autoCorrect={false}
       />
-      <Column gap="sm">
-        <Heading variant="label">{t('role.noticeTitle')}</Heading>
-        <Point icon={Smartphone}>{t('role.notice.phone')}</Point>
-        <Point icon={UserRound}>{t('role.notice.profile')}</Point>
-        <Point icon={IndianRupee}>{t('role.notice.money')}</Point>
-        <Column gap="none">
-          <CheckboxField control={control} name="consent" label={t('role.consent')} />
-          <CheckboxField control={control} name="adult" label={t('role.adult')} />
-        </Column>
-      </Column>
+      <Consent control={control} consent="consent" adult="adult" />
     </Screen>
   );
 }

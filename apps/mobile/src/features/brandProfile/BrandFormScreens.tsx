@@ -10,11 +10,16 @@ import { ReviewNotice } from './ReviewNotice';
 import { useBrandProfile } from './useBrandProfile';
 
 export function BrandSetupScreen(): ReactNode {
-  const { t } = useTranslation(['brandProfile', 'account']);
-  const heading = useMe().agency
+  const { t } = useTranslation(['brandProfile', 'account', 'team']);
+  const { account, agency } = useMe();
+  const heading = agency
     ? { title: t('firstBrandTitle'), subtitle: t('account:step', { step: 2, steps: 2 }) }
     : { title: t('setupTitle') };
-  return <BrandForm {...heading} actions={<SignOutButton iconOnly />} />;
+  // Joining a team is the only way that such an account has a name and no brand.
+  const notice = account.role === 'brand' && account.name !== null && (
+    <Notice title={t('team:access.noneTitle')} message={t('team:access.noneMessage')} />
+  );
+  return <BrandForm {...heading} notice={notice} actions={<SignOutButton iconOnly />} />;
 }
 
 export function NewBrandScreen(): ReactNode {

@@ -5,11 +5,11 @@ import Store from 'lucide-react-native/icons/store';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { accountPaths, useBrand, useMe } from '@/session';
-import { Avatar, Column, Heading, IconTile, ListCard, ListRow, Row, space } from '@/ui';
+import { Avatar, Badge, Column, Heading, IconTile, ListCard, ListRow, Row, space } from '@/ui';
 import { ReviewBadge } from './ReviewNotice';
 
 export function BrandOverview(): ReactNode {
-  const { t } = useTranslation('brandProfile');
+  const { t } = useTranslation(['brandProfile', 'team']);
   const { agency, workspaces } = useMe();
   const brand = useBrand();
   return (
@@ -19,15 +19,22 @@ export function BrandOverview(): ReactNode {
           <Avatar kind="brand" name={brand.name} url={brand.logoUrl} size={72} />
           <Column gap="xs" grow>
             <Heading>{brand.name}</Heading>
-            <ReviewBadge status={brand.reviewStatus} />
+            <Row gap="sm" wrap>
+              <ReviewBadge status={brand.reviewStatus} />
+              {brand.role !== 'owner' && (
+                <Badge label={t(`team:roles.${brand.role}`)} tone="primary" />
+              )}
+            </Row>
           </Column>
         </Row>
-        <ListRow
-          title={t('title')}
-          subtitle={t('openHint')}
-          leading={<IconTile icon={Store} />}
-          href={appPaths.brandProfile}
-        />
+        {brand.can.includes('view') && (
+          <ListRow
+            title={t('title')}
+            subtitle={t('openHint')}
+            leading={<IconTile icon={Store} />}
+            href={appPaths.brandProfile}
+          />
+        )}
       </ListCard>
       {agency && (
         <ListCard>

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { api } from '@/api';
 import { ReviewNotice } from '@/features/brandProfile/ReviewNotice';
 import { PushPrompt } from '@/features/push';
+import { InvitationPrompt } from '@/features/team';
 import { useBrand } from '@/session';
 import { Button, QueryState, Screen, Section } from '@/ui';
 import { ActiveCampaigns } from './ActiveCampaigns';
@@ -114,6 +115,7 @@ export function BrandHome(): ReactNode {
   const dashboard = api.useQuery('get', '/brands/{brandId}/dashboard', { params });
   return (
     <Screen title={t('title')} width="full" onRefresh={dashboard.refetch}>
+      <InvitationPrompt />
       <QueryState query={dashboard} skeleton={<HomeSkeleton />}>
         {(home) => <Dashboard home={home} />}
       </QueryState>

@@ -10,6 +10,7 @@ import { CampaignCard } from '@/features/campaigns';
 import { InstagramNotice } from '@/features/creatorProfile/InstagramNotice';
 import { EarningsCard } from '@/features/earnings';
 import { PushPrompt } from '@/features/push';
+import { InvitationPrompt } from '@/features/team';
 import { openTab } from '@/platform/navigation';
 import { accountPaths, useCreator } from '@/session';
 import { IconTile, ListCard, ListRow, QueryState, Row, Screen, Section } from '@/ui';
@@ -118,6 +119,7 @@ export function CreatorHome(): ReactNode {
   const dashboard = api.useQuery('get', '/me/dashboard');
   return (
     <Screen title={t('greeting', { name })} width="full" onRefresh={dashboard.refetch}>
+      <InvitationPrompt />
       <QueryState query={dashboard} skeleton={<HomeSkeleton />}>
         {(home) => (
           <HomeLayout

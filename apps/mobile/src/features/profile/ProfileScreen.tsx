@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { SignOutButton } from '@/features/account/SignOutButton';
 import { BrandOverview } from '@/features/brandProfile/BrandOverview';
 import { CreatorOverview } from '@/features/creatorProfile/CreatorOverview';
+import { InvitationPrompt, TeamLinks } from '@/features/team';
 import { useMe, useSide } from '@/session';
 import { Column, Screen, Text } from '@/ui';
 import { MoneyLinks } from './MoneyLinks';
@@ -13,9 +14,12 @@ import { Settings } from './Settings';
 export function ProfileScreen(): ReactNode {
   const { t } = useTranslation('account');
   const { account } = useMe();
+  const isBrand = useSide() === 'brand';
   return (
     <Screen title={t('profile.title')} back={appPaths.home} width="form">
-      {useSide() === 'creator' ? <CreatorOverview /> : <BrandOverview />}
+      <InvitationPrompt />
+      {isBrand ? <BrandOverview /> : <CreatorOverview />}
+      {isBrand && <TeamLinks />}
       <MoneyLinks />
       <Settings />
       <Column gap="sm">

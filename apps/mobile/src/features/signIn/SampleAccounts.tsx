@@ -38,7 +38,12 @@ export function SampleAccounts({
                 key={phone}
                 title={name}
                 subtitle={t('local.sampleRole', { role: t(`roles.${role}`) })}
-                leading={<Avatar name={name} kind={role === 'creator' ? 'person' : 'brand'} />}
+                leading={
+                  <Avatar
+                    name={name}
+                    kind={['brand', 'agency'].includes(role) ? 'brand' : 'person'}
+                  />
+                }
                 trailing={
                   signIn.isPending && signIn.variables === phone ? (
                     <ActivityIndicator aria-hidden color={primary} />

@@ -36,6 +36,7 @@ export const account = {
     creator: 'Creator',
     brand: 'Brand',
     agency: 'Agency',
+    accountant: 'Agency’s accountant',
   },
   role: {
     title: 'What brings you here?',

@@ -48,6 +48,7 @@ export const common = {
     creators: 'Creators',
     deals: 'Deals',
     billing: 'Billing',
+    team: 'Team',
     notifications: 'Notifications',
     unread_one: 'Notifications, {{count}} unread',
     unread_other: 'Notifications, {{count}} unread',

@@ -14,3 +14,4 @@ export { home } from './home';
 export { notifications } from './notifications';
 export { push } from './push';
 export { referrals } from './referrals';
+export { team } from './team';

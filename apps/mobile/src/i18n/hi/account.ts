@@ -39,6 +39,7 @@ export const account: Translation<typeof english> = {
     creator: 'क्रिएटर',
     brand: 'ब्रांड',
     agency: 'एजेंसी',
+    accountant: 'एजेंसी के अकाउंटेंट',
   },
   role: {
     title: 'आप क्या करते हैं?',

@@ -50,6 +50,7 @@ export const common: Translation<typeof english> = {
     creators: 'क्रिएटर',
     deals: 'डील',
     billing: 'बिलिंग',
+    team: 'टीम',
     notifications: 'सूचनाएँ',
     unread_one: 'सूचनाएँ, {{count}} नई',
     unread_other: 'सूचनाएँ, {{count}} नई',

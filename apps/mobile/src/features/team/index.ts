@@ -1,0 +1,3 @@
+export { useOwnBrands } from './brands';
+export { InvitationPrompt } from './invitations/InvitationPrompt';
+export { TeamLinks } from './TeamLinks';
