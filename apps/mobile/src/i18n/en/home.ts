@@ -16,7 +16,7 @@ export const home = {
     late_other: '{{count}} days late',
   },
   creator: {
-    caughtUp: 'We will tell you when a brand answers.',
+    caughtUp: 'When a draft is due, it shows up here.',
     sendDraft: 'Send your draft',
     makeChanges: 'Make the requested changes',
     agreeToTerms: 'Look at the new terms',

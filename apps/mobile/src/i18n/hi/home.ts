@@ -19,7 +19,7 @@ export const home: Translation<typeof english> = {
     late_other: '{{count}} दिन की देरी',
   },
   creator: {
-    caughtUp: 'ब्रांड का जवाब आते ही हम बता देंगे।',
+    caughtUp: 'कोई ड्राफ़्ट भेजना होगा, तो यहाँ दिखेगा।',
     sendDraft: 'अपना ड्राफ़्ट भेजें',
     makeChanges: 'माँगे गए बदलाव करें',
     agreeToTerms: 'नई शर्तें देखें',
