@@ -118,6 +118,30 @@ test('an upload that is cut midway resumes, and no draft exists before it ends',
   expect(offsetsReceived).toEqual([0, piece]);
 });
 
+test('a creator who leaves during an upload finds the file waiting on return', async ({
+  actors,
+  openAs,
+}) => {
+  const deal = await actors.deal();
+  const page = await openAs(deal.creator, appPaths.deal(deal.id));
+  let letThrough = () => {};
+  const hasLeft = new Promise<void>((resolve) => (letThrough = resolve));
+  await page.route(`**${UPLOADS_PATH}`, (route) => hasLeft.then(() => route.continue()));
+  await button(page, 'Send a draft').click();
+  await pick(page, photo);
+  await expect(page.getByRole('progressbar', { name: 'photo.jpg' })).toBeVisible();
+  await button(page, 'Close').click();
+  await button(page, 'Back').click();
+  await page.getByRole('tab', { name: 'Accepted 1' }).click();
+  letThrough();
+
+  await page.getByRole('link', { name: /Cook with our new masala/ }).click();
+  await button(page, 'Finish your draft').click();
+  await expect(page.getByRole('group', { name: 'photo.jpg' })).toContainText('Uploaded');
+  await button(page, 'Send for review').click();
+  await expect(page.getByAltText('Photo 1')).toBeVisible();
+});
+
 test('wrong files and links are refused beside the field, and nothing typed is lost', async ({
   actors,
   openAs,
@@ -180,7 +204,11 @@ test('a second draft of links keeps the first in the history, and approval leads
   await creator.reload();
   await expect(status(creator)).toContainText('where to send your ₹10,000');
   await button(creator, 'Add payout details').click();
-  await expect(creator).toHaveURL(appPaths.earnings);
+  await creator.getByRole('textbox', { name: 'UPI ID' }).fill('asha@okbank');
+  await creator.getByRole('textbox', { name: /name/i }).fill('Asha Verma');
+  await button(creator, 'Save payout details').click();
+  await expect(creator).toHaveURL(appPaths.deal(deal.id));
+  await expect(button(creator, 'Add payout details')).toBeHidden();
 });
 
 test('approved barter is complete, with nothing to pay', async ({ actors, openAs }) => {

@@ -1,13 +1,11 @@
-import type { Schemas } from '@seedha/api';
-import { randomUUID } from 'expo-crypto';
 import { useEffect, useState } from 'react';
+import { useStore } from '@/lib/store';
 import type { LocalFile } from '@/platform/picker';
-import { FileUpload, type UploadProgress, type UploadPurpose } from './upload';
+import { session } from './session';
+import type { UploadPurpose } from './upload';
+import { UploadList, type UploadItem } from './uploadList';
 
-type UploadState =
-  UploadProgress | { stage: 'done'; media: Schemas['Media'] } | { stage: 'failed'; error: unknown };
-
-export type UploadItem = { key: string; file: LocalFile } & UploadState;
+export type { UploadItem };
 
 export interface Uploads {
   items: UploadItem[];
@@ -21,49 +19,38 @@ export interface Uploads {
   clear: () => void;
 }
 
-/** Uploads files as soon as they are added. Leaving the screen stops them. */
-export function useUploads(purpose: UploadPurpose): Uploads {
-  const [items, setItems] = useState<UploadItem[]>([]);
-  const [uploads] = useState(() => new Map<string, FileUpload>());
-  useEffect(() => (): void => uploads.forEach((upload) => upload.abort()), [uploads]);
+const keptLists = new Map<string, UploadList>();
 
-  const update = (key: string, state: UploadState): void =>
-    setItems((all) =>
-      all.map((item) => (item.key === key ? { key, file: item.file, ...state } : item)),
-    );
+session.subscribe(() => {
+  if (session.get()) return;
+  keptLists.forEach((list) => list.clear());
+  keptLists.clear();
+});
 
-  const send = (key: string): void => {
-    update(key, { stage: 'uploading', fraction: 0 });
-    uploads
-      .get(key)
-      ?.send()
-      .then(
-        (media) => update(key, { stage: 'done', media }),
-        (error: unknown) => update(key, { stage: 'failed', error }),
-      );
-  };
+function keptList(name: string, purpose: UploadPurpose): UploadList {
+  const list = keptLists.get(name) ?? new UploadList(purpose);
+  keptLists.set(name, list);
+  return list;
+}
 
-  const add = (file: LocalFile): void => {
-    const key = randomUUID();
-    uploads.set(key, new FileUpload(file, purpose, (progress) => update(key, progress)));
-    setItems((all) => [...all, { key, file, stage: 'preparing', fraction: 0 }]);
-    send(key);
-  };
-
-  const remove = (key: string): void => {
-    uploads.get(key)?.abort();
-    uploads.delete(key);
-    setItems((all) => all.filter((item) => item.key !== key));
-  };
+/**
+ * Uploads files as soon as they are added. Leaving the screen stops them, unless `keepAs` names
+ * them: then they carry on, and wait for whoever returns, until sign-out or the app closes.
+ */
+export function useUploads(purpose: UploadPurpose, keepAs?: string): Uploads {
+  const [ownList] = useState(() => new UploadList(purpose));
+  useEffect(() => (): void => ownList.clear(), [ownList]);
+  const list = keepAs ? keptList(keepAs, purpose) : ownList;
+  const items = useStore(list.items);
 
   return {
     items,
     fileIds: items.flatMap((item) => (item.stage === 'done' ? [item.media.id] : [])),
     isBusy: items.some((item) => 'fraction' in item),
     hasFailed: items.some((item) => item.stage === 'failed'),
-    add: (files) => files.forEach(add),
-    retry: send,
-    remove,
-    clear: () => [...uploads.keys()].forEach(remove),
+    add: (files) => files.forEach((file) => list.add(file)),
+    retry: (key) => list.send(key),
+    remove: (key) => list.remove(key),
+    clear: () => list.clear(),
   };
 }

@@ -1,8 +1,9 @@
-import { appPaths, type Schemas } from '@seedha/api';
+import type { Schemas } from '@seedha/api';
+import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PayActions } from '@/features/billing';
-import { openTab } from '@/platform/navigation';
+import { earningsPaths } from '@/features/earnings';
 import { Button } from '@/ui';
 import { SendDraft } from '../draft/SendDraft';
 import { totalOf, type Deal } from '../facts';
@@ -13,7 +14,7 @@ function PayoutDetailsButton({ payout }: { payout: Schemas['Payout'] }): ReactNo
   return (
     <Button
       label={t(payout.status === 'failed' ? 'payout.checkDetails' : 'payout.addDetails')}
-      onPress={() => openTab(appPaths.earnings)}
+      onPress={() => router.push(earningsPaths.details)}
     />
   );
 }

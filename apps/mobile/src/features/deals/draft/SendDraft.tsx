@@ -10,7 +10,7 @@ import { FilesField } from './FilesField';
 import { LinksField } from './LinksField';
 import { useDraftForm } from './useDraftForm';
 
-/** The creator's main action. Uploads carry on while its sheet is closed. */
+/** The creator's main action. Uploads carry on while its sheet is closed, and on other screens. */
 export function SendDraft({ deal }: DealProps): ReactNode {
   const { t } = useTranslation(['deals', 'common']);
   const [isOpen, setIsOpen] = useState(false);

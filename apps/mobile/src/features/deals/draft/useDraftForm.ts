@@ -22,19 +22,23 @@ export interface DraftForm {
 export function useDraftForm(deal: Deal): DraftForm {
   const { t } = useTranslation(['deals', 'common', 'errors']);
   const isOnline = useIsOnline();
-  const uploads = useUploads('draft');
+  const keepAs = `draft/${deal.id}/${deal.drafts.length}`;
+  const uploads = useUploads('draft', keepAs);
   const form = useRequestForm({
     schema: draftRequest,
     // A new version usually keeps the last one's caption.
     defaultValues: { fileIds: [], links: [], caption: deal.drafts[0]?.caption ?? '' },
-    keepAs: `draft/${deal.id}/${deal.drafts.length}`,
+    keepAs,
     quiet: true,
     send: (values, requestKey) =>
       client.POST('/deals/{dealId}/drafts', {
         params: pathTo(deal),
         body: { ...values, requestKey },
       }),
-    onSuccess: () => showToast(t('compose.sent', wordsOf(deal))),
+    onSuccess: () => {
+      uploads.clear();
+      showToast(t('compose.sent', wordsOf(deal)));
+    },
   });
 
   const pickFiles = (): void => {
