@@ -6,7 +6,7 @@ import { PushSender } from '../src/features/notifications';
 import { randomPhone } from '../src/sample/actors';
 import { upload } from '../src/sample/person';
 import { as, noticesOf } from './support/calls';
-import { gstinIn, joinTeam, leaveTeam, UPI } from './support/people';
+import { gstinIn, joinTeam, leaveTeam, newUtr, UPI } from './support/people';
 import { useServer } from './support/server';
 import { listen } from './support/socket';
 
@@ -118,6 +118,29 @@ test('members see only their own brands in the bill and the overview', async () 
     { name: 'A', draftsToReview: 1, unpaidPaise: 11_800_00 },
     { name: 'B', draftsToReview: 0, unpaidPaise: 11_800_00 },
   ]);
+});
+
+test('of a payment for several brands, a member of one sees only its share', async () => {
+  const {
+    owner,
+    brands: [a, b],
+  } = await agencyWith(['A', 'B']);
+  const ours = await world.actors.deal('approved', { brand: a });
+  const theirs = await world.actors.deal('approved', { brand: b, campaign: { budget: '50k' } });
+  const { id: paymentId } = await as(owner).submitTransfer({
+    dealIds: [ours.id, theirs.id],
+    utr: newUtr(),
+  });
+  const member = as(await joinTeam(world, a, 'manager'));
+  const share = {
+    status: 'awaiting_confirmation',
+    amountPaise: 11_800_00,
+    dealIds: [ours.id],
+    transfers: [],
+  };
+  expect((await member.getDeal({ dealId: ours.id })).payment).toMatchObject(share);
+  expect(await member.checkPayment({ paymentId })).toMatchObject(share);
+  expect((await as(owner).checkPayment({ paymentId })).amountPaise).toBe(70_800_00);
 });
 
 test('revoking takes effect at once: on requests, an open socket, the bell and pushes still queued', async () => {

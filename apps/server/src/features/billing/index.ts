@@ -15,7 +15,7 @@ export {
   type PayoutDestination,
   type PayoutState,
 } from './payment-gateway';
-export { paymentOfDeal } from './payments/payment-summary';
+export { asSeenBy, paymentOfDeal } from './payments/payment-summary';
 export { payoutsWithUtr } from './payouts/payout-history';
 export { paymentsWithPayer } from './transfers/owed-payments';
 export { Earnings } from './payouts/earnings.service';

@@ -9,7 +9,7 @@ import {
   type Side,
 } from '@seedha/domain';
 import { Database, found, query, type Caller, type ReplyOf } from '../../platform';
-import { Earnings, invoiceOfDeal, Invoicing, paymentOfDeal } from '../billing';
+import { asSeenBy, Earnings, invoiceOfDeal, Invoicing, paymentOfDeal } from '../billing';
 import { brandCardColumns, brandCardOf, roleOn } from '../brands';
 import { creatorCardOf } from '../creators';
 import { sideOf } from '../deals';
@@ -78,7 +78,7 @@ export class DealScreen {
     const [history, drafts, money] = await Promise.all([
       historyOf.all(this.db, { dealId }),
       this.drafts(caller, dealId),
-      this.money(deal, viewer),
+      this.money(deal, caller.id, viewer),
     ]);
     return {
       ...deal,
@@ -108,6 +108,7 @@ export class DealScreen {
   /** Both sides see the split. The invoice is the brand's business, and where the payout goes is the creator's. */
   private async money(
     deal: DealState & { id: string; brandId: string },
+    userId: string,
     viewer: Side,
   ): Promise<Money> {
     const isBrand = viewer === 'brand';
@@ -123,7 +124,7 @@ export class DealScreen {
           gstPaise,
           totalPaise,
           invoice,
-          payment,
+          payment: payment && (await asSeenBy(this.db, userId, payment)),
           payout: payout && { ...payout, destination: null, utr: null, waitingFor: null },
         }
       : { gstPaise, totalPaise, invoice: null, payment: null, payout };

@@ -1,7 +1,9 @@
 import type { Schemas } from '@seedha/api';
+import { rolesAllowed } from '@seedha/domain';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
-import { query, total, type Db, type Tables } from '../../../platform';
+import { AppError, found, query, total, type Db, type Tables } from '../../../platform';
+import { roleOn } from '../../brands';
 
 type Summary = Schemas['Payment'];
 
@@ -39,8 +41,8 @@ function summaries(db: Db): SelectQueryBuilder<Tables, 'payments', Summary> {
 
 const summaryById = query((db, { id }: { id: string }) => summaries(db).where('id', '=', id));
 
-export function paymentSummary(db: Db, id: string): Promise<Summary> {
-  return summaryById.one(db, { id });
+export async function paymentSummary(db: Db, id: string): Promise<Summary> {
+  return found(await summaryById.first(db, { id }));
 }
 
 const latestByDeal = query((db, { dealId }: { dealId: string }) =>
@@ -59,6 +61,38 @@ const latestByDeal = query((db, { dealId }: { dealId: string }) =>
     .orderBy('id', 'desc')
     .limit(1),
 );
+
+const allocationsForMember = query(
+  (db, { paymentId, userId }: { paymentId: string; userId: string }) =>
+    db
+      .selectFrom('allocations')
+      .innerJoin('deals', 'deals.id', 'allocations.dealId')
+      .select(['dealId', 'allocations.amountPaise', 'tdsPaise'])
+      .where('paymentId', '=', paymentId)
+      .where((eb) => eb(roleOn(eb.ref('deals.brandId'), userId), 'in', rolesAllowed('viewBilling')))
+      .orderBy('dealId'),
+);
+
+/** A payment can span brands. A member of only some of them learns how it stands, and their own share. */
+export async function asSeenBy(db: Db, userId: string, payment: Summary): Promise<Summary> {
+  const own = await allocationsForMember.all(db, { paymentId: payment.id, userId });
+  if (own.length === 0) throw new AppError('not_found');
+  if (own.length === payment.dealIds.length) return payment;
+  const sum = (amount: 'amountPaise' | 'tdsPaise'): number =>
+    own.reduce((paise, line) => paise + line[amount], 0);
+  const { id, status, method } = payment;
+  return {
+    id,
+    status,
+    method,
+    dealIds: own.map((line) => line.dealId),
+    amountPaise: sum('amountPaise'),
+    tdsPaise: sum('tdsPaise'),
+    heldPaise: 0,
+    refundPaise: 0,
+    transfers: [],
+  };
+}
 
 /** The one that paid the deal, or else one with money on its way, or else the latest try. */
 export async function paymentOfDeal(db: Db, dealId: string): Promise<Summary | null> {

@@ -10,29 +10,18 @@ import {
   OpenTo,
   parseIds,
   parseInput,
-  query,
   returnUrl,
   type Call,
   type Reply,
 } from '../../../platform';
-import { requireRole, roleOn } from '../../brands';
 import { PaymentGateway } from '../payment-gateway';
 import { Checkout } from './checkout.service';
 import { OrderWatch } from './order-watch.service';
-import { paymentSummary } from './payment-summary';
+import { asSeenBy, paymentSummary } from './payment-summary';
 
 const { startPayment, checkPayment } = api.billing;
 
 const callbackQuery = z.object({ returnTo });
-
-const rolesOnPayment = query((db, { paymentId, userId }: { paymentId: string; userId: string }) =>
-  db
-    .selectFrom('allocations')
-    .innerJoin('deals', 'deals.id', 'allocations.dealId')
-    .select((eb) => roleOn(eb.ref('deals.brandId'), userId).as('role'))
-    .distinct()
-    .where('paymentId', '=', paymentId),
-);
 
 @Controller()
 export class PaymentsController {
@@ -79,12 +68,12 @@ export class PaymentsController {
     params: { paymentId },
     request,
   }: Call<typeof checkPayment>): Reply<typeof checkPayment> {
-    const roles = await rolesOnPayment.all(this.db, { paymentId, userId: caller.id });
-    if (roles.length === 0) throw new AppError('not_found');
-    for (const { role } of roles) requireRole(role, 'viewBilling');
-
+    const look = async (): Reply<typeof checkPayment> =>
+      asSeenBy(this.db, caller.id, await paymentSummary(this.db, paymentId));
+    const payment = await look();
+    if (payment.method !== 'online') return payment;
     await this.tryCheck(paymentId, request);
-    return paymentSummary(this.db, paymentId);
+    return look();
   }
 
   /** If the gateway is silent, the payment stays as it is, and the poll asks again. */
