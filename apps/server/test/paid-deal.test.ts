@@ -1,5 +1,7 @@
 import { expect, test } from 'vitest';
 import { dataOf } from '../src/sample/person';
+import { as } from './support/calls';
+import { UPI } from './support/people';
 import { useServer } from './support/server';
 
 const world = useServer();
@@ -78,4 +80,14 @@ test('a ₹10,000 deal goes from sign-in to payout, and every screen follows it'
   expect((await dataOf(brand.api.GET('/me'))).workspaces).toMatchObject([
     { id: brand.brandId, role: 'owner' },
   ]);
+});
+
+test('news that someone has acted on no longer counts as unread', async () => {
+  const { creator } = await world.actors.deal('paid');
+  await as(creator).savePayoutDetails(UPI);
+  const unread = async () =>
+    (await as(creator).listNotifications()).items
+      .filter(({ readAt }) => !readAt)
+      .map(({ kind }) => kind);
+  await expect.poll(unread).toEqual(['payout_sent', 'draft_approved']);
 });

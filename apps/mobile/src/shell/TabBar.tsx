@@ -1,11 +1,14 @@
 import { usePathname } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { tabLink } from '@/platform/navigation';
 import { CountBadge, Icon, radius, space, Text, Touchable, useColors } from '@/ui';
 import { useTabs } from './useTabs';
+
+/** Below this, five names do not fit at their usual size. */
+const NARROW_WIDTH = 360;
 
 export function TabBar(): ReactNode {
   const { t } = useTranslation();
@@ -13,6 +16,7 @@ export function TabBar(): ReactNode {
   const { bottom } = useSafeAreaInsets();
   const path = usePathname();
   const tabs = useTabs().filter((tab) => !tab.railOnly);
+  const isNarrow = useWindowDimensions().width < NARROW_WIDTH;
   return (
     <View
       role="navigation"
@@ -35,7 +39,13 @@ export function TabBar(): ReactNode {
             <View style={[styles.pill, isCurrent && { backgroundColor: colors.primarySoft }]}>
               <Icon icon={tab.icon} size={22} tone={tone} />
             </View>
-            <Text variant="caption" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.3}>
+            <Text
+              variant="caption"
+              tone={tone}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.3}
+              style={isNarrow && styles.narrowName}
+            >
               {tab.name}
             </Text>
             <View style={styles.count}>
@@ -52,6 +62,7 @@ const styles = StyleSheet.create({
   bar: { flexDirection: 'row', borderTopWidth: 1 },
   tab: { flex: 1, alignItems: 'center', gap: 2, paddingTop: space.sm, paddingBottom: 6 },
   count: { position: 'absolute', top: space.xs, left: '50%', marginLeft: space.xs },
+  narrowName: { fontSize: 10.5 },
   pill: {
     width: 56,
     height: 32,

@@ -3,7 +3,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type DimensionValue } from 'react-native';
-import { describeError, isRefusal } from '@/api/errors';
+import { describeError, errorCode, isRefusal } from '@/api/errors';
 import { useIsOnline } from '@/api/online';
 import { Button } from './Button';
 import { Card } from './Card';
@@ -78,7 +78,9 @@ export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => 
       tone="muted"
       title={t(isNotSaved ? 'notSaved.title' : 'loadFailed')}
       message={isNotSaved ? t('notSaved.message') : describeError(error)}
-      action={{ label: t('retry'), onPress: onRetry }}
+      action={
+        errorCode(error) === 'not_found' ? undefined : { label: t('retry'), onPress: onRetry }
+      }
     />
   );
 }

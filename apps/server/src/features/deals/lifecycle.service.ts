@@ -26,6 +26,7 @@ import {
   type Tx,
 } from '../../platform';
 import { ActivityLog, requireRole, roleOn, teamOf } from '../brands';
+import { Inbox } from '../notifications';
 import type { DealFacts } from './notices';
 
 export type Deal = Row<'deals'> & { campaignTitle: string; brandName: string; creatorName: string };
@@ -101,6 +102,7 @@ export class DealLifecycle {
     private readonly clock: Clock,
     private readonly live: Live,
     private readonly activity: ActivityLog,
+    private readonly inbox: Inbox,
   ) {}
 
   async lockFor(tx: Tx, userId: string, dealId: string): Promise<{ deal: Deal; side: Side }> {
@@ -123,6 +125,8 @@ export class DealLifecycle {
     };
     await tx.updateTable('deals').set(changes).where('id', '=', deal.id).execute();
     const moved = { ...deal, ...changes };
+    if (mover.userId)
+      await this.inbox.markActedOn(tx, mover.userId, { targetPath: appPaths.deal(deal.id) });
     await this.record(tx, moved, mover);
     return moved;
   }

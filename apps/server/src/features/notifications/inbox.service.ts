@@ -74,6 +74,15 @@ export class Inbox {
     return this.markReadIn(tx, userIds, { groupKey: groupKeyOf(notice, key) });
   }
 
+  /** For news that the user has since acted on. */
+  markActedOn(
+    tx: Tx,
+    userId: string,
+    which: { targetPath: string } | { kind: string },
+  ): Promise<void> {
+    return this.markReadIn(tx, [userId], which);
+  }
+
   /** For someone who has lost a role on these brands. With the rows go any pushes still queued. */
   async forget(tx: Tx, userId: string, brandIds: string[]): Promise<void> {
     await tx
@@ -86,7 +95,7 @@ export class Inbox {
   private async markReadIn(
     tx: Tx,
     userIds: string[],
-    which: { id?: string; groupKey?: string },
+    which: { id?: string; groupKey?: string; targetPath?: string; kind?: string },
   ): Promise<void> {
     const read = await tx
       .updateTable('notifications')

@@ -4,8 +4,8 @@ import { DAY_MS, later, userRoles } from '@seedha/domain';
 import { AppError, Clock, Database, Secrets, type Row, type Tx } from '../../../platform';
 
 import { Codes, Users, type CodeSent } from '../../identity';
-import { Notifier } from '../../notifications';
-import { payoutDetailsChanged } from '../notices';
+import { Inbox, Notifier } from '../../notifications';
+import { payoutDetailsChanged, payoutNeedsDetails } from '../notices';
 import type { PayoutDestination } from '../payment-gateway';
 import { fingerprintOf, maskDestination, sealDestination, unsealDestination } from './destination';
 import { Payouts } from './payouts.service';
@@ -26,6 +26,7 @@ export class PayoutDetails {
     private readonly codes: Codes,
     private readonly payouts: Payouts,
     private readonly notifier: Notifier,
+    private readonly inbox: Inbox,
   ) {}
 
   async sendCode(payeeId: string): Promise<CodeSent> {
@@ -59,8 +60,10 @@ export class PayoutDetails {
       .onConflict((row) => row.doNothing())
       .returning('payeeId')
       .executeTakeFirst();
-    if (added) await this.payouts.resume(tx, payeeId);
-    return added !== undefined;
+    if (!added) return false;
+    await this.payouts.resume(tx, payeeId);
+    await this.inbox.markActedOn(tx, payeeId, { kind: payoutNeedsDetails.kind });
+    return true;
   }
 
   /** The details were right and the bank was at fault. A new version lets refused payouts try again. */
