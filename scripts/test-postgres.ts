@@ -11,7 +11,12 @@ const TUNING = { fsync: 'off', full_page_writes: 'off', max_connections: 400 };
 async function runTests(url: string): Promise<void> {
   const vitest = spawn(
     process.execPath,
-    [join(repoRoot, 'node_modules/vitest/vitest.mjs'), 'run', ...process.argv.slice(2)],
+    [
+      join(repoRoot, 'node_modules/vitest/vitest.mjs'),
+      'run',
+      '--maxWorkers=100%',
+      ...process.argv.slice(2),
+    ],
     {
       cwd: join(repoRoot, 'apps/server'),
       env: { ...process.env, TEST_DATABASE_URL: url },
