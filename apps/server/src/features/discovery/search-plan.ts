@@ -34,6 +34,9 @@ type Sql = RawBuilder<unknown>;
 /** A walk for a name gives up after this many creators. The name is then rare enough to look up. */
 const WALK_BUDGET = 5000;
 
+/** The band of those whose followers are exactly a bound. */
+const ON_A_BOUND = -1;
+
 /** Each figure's column, and where its bands after the first begin. The `creators` table has the same bounds. */
 const figures = {
   followers: {
@@ -53,17 +56,18 @@ const figures = {
 /** For each band of a figure, a condition that picks it out, or that picks nothing if the filter rules it out. */
 function bandsOf(plan: SearchPlan, of: Sort): Sql[] {
   const { type, band, starts } = figures[of];
-  const bandOf = (value: number): Sql =>
-    sql`width_bucket(${value}::${sql.raw(type)}, ${`{${starts.join()}}`}::${sql.raw(type)}[])`;
+  const bandOf = (value: number, offset = 0): Sql =>
+    sql`width_bucket(${value}::${sql.raw(type)} + ${offset}, ${`{${starts.join()}}`}::${sql.raw(type)}[])`;
   const [lowest, highest] =
     of === 'followers'
-      ? [bandOf(plan.minFollowers), bandOf(plan.maxFollowers)]
+      ? [bandOf(plan.minFollowers), bandOf(plan.maxFollowers, -1)]
       : [bandOf(plan.minEngagement), starts.length];
-  return Array.from(
+  const between = Array.from(
     { length: starts.length + 1 },
     (_, index) =>
       sql`${sql.ref(band)} = (select ${index} where ${index} between ${lowest} and ${highest})`,
   );
+  return of === 'followers' ? [...between, sql`follower_band = ${ON_A_BOUND}`] : between;
 }
 
 /** The ids of one page, unless one row says `gaveUp`: then it takes the `name` path to find them. */

@@ -5,8 +5,11 @@ alter table creators
   add engagement_rank double precision generated always as (coalesce(engagement_percent, -1)) stored,
   add engagement_band integer generated always as
     (width_bucket(coalesce(engagement_percent, -1), '{1,2,3,4,5,6,8,10,15,25}'::float8[])) stored,
-  add follower_band integer generated always as
-    (width_bucket(followers, '{1000,2000,5000,10000,20000,50000,100000,200000,500000,1000000}'::int[])) stored,
+  -- Those exactly on a bound have a band of their own, so that "up to 10,000" need not search the next for them.
+  add follower_band integer generated always as (case
+    when followers = any('{1000,2000,5000,10000,20000,50000,100000,200000,500000,1000000}'::int[]) then -1
+    else width_bucket(followers, '{1000,2000,5000,10000,20000,50000,100000,200000,500000,1000000}'::int[])
+  end) stored,
   add language_mask integer generated always as
     (('en' = any(languages))::int + 2 * ('hi' = any(languages))::int) stored,
   set (autovacuum_vacuum_scale_factor = 0.01, autovacuum_vacuum_insert_scale_factor = 0.01);
