@@ -138,7 +138,7 @@ describe('notifications', () => {
 
   test('fill the centre when pushes fail, and are marked read by their owner alone', async () => {
     vi.spyOn(world.get(PushSender), 'send').mockRejectedValue(new Error('No permission'));
-    const { creator, brand } = await world.actors.deal('approved');
+    const { creator, brand } = await world.actors.deal('paid');
     const unread = async () => (await as(creator).getMe()).unreadNotifications;
     const [{ id: notificationId }] = (await as(creator).listNotifications()).items;
 
