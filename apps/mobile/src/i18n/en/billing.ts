@@ -166,7 +166,6 @@ export const billing = {
       title: 'Awaiting confirmation',
       message:
         'We are looking for UTR {{utr}} in our bank account, and will tell you when it is done.',
-      message_shared: 'A transfer for several brands covers this, and we are confirming it.',
     },
     short: {
       title: '{{missing}} short',

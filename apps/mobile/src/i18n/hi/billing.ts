@@ -167,7 +167,6 @@ export const billing: Translation<typeof english> = {
     awaiting: {
       title: 'पुष्टि का इंतज़ार',
       message: 'हम अपने बैंक खाते में UTR {{utr}} देख रहे हैं। पूरा होते ही बता देंगे।',
-      message_shared: 'यह कई ब्रांड के एक साझा ट्रांसफ़र में शामिल है, जिसकी हम पुष्टि कर रहे हैं।',
     },
     short: {
       title: '{{missing}} कम आए',

@@ -19,16 +19,13 @@ export function standingOf({ status, method, heldPaise, transfers }: Payment): P
 }
 
 /** What the sentences about a payment name. */
-export function wordsOf(
-  payment: Payment,
-): Record<'held' | 'missing' | 'utr' | 'reason' | 'context', string> {
+export function wordsOf(payment: Payment): Record<'held' | 'missing' | 'utr' | 'reason', string> {
   const { amountPaise, tdsPaise, heldPaise, transfers } = payment;
   return {
     held: formatRupees(heldPaise),
     missing: formatRupees(amountPaise - tdsPaise - heldPaise),
-    utr: (transfers.find(({ status }) => status === 'waiting') ?? transfers[0])?.utr ?? '',
-    reason: transfers[0]?.rejectReason ?? '',
     // A member of only some of a payment's brands is told no UTR.
-    context: transfers.length === 0 ? 'shared' : '',
+    utr: (transfers.find(({ status }) => status === 'waiting') ?? transfers[0])?.utr ?? '••••',
+    reason: transfers[0]?.rejectReason ?? '',
   };
 }
