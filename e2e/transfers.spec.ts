@@ -115,6 +115,8 @@ test('an agency’s accountant pays two brands’ invoices with one UTR, less TD
   await expect(qrCode(page)).toHaveAttribute('href', /&am=34800\.00&/);
   const firstTds = page.getByRole('textbox', { name: /^TDS on/ }).first();
   await firstTds.fill('1001');
+  await expect(page.getByText('Correct the TDS to see how much to send')).toBeVisible();
+  await expect(page.getByText('Exact amount')).toBeHidden();
   const utr = newUtr();
   await sendUtr(page, utr, '₹35,000');
   await expect(page.getByText('Enter ₹1,000 or less.')).toBeVisible();

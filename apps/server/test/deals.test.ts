@@ -126,7 +126,7 @@ describe('notifications', () => {
       'Masala Mill ने आपका ड्राफ़्ट मंज़ूर किया',
       'Masala Mill ने आपको चुन लिया',
     ]);
-    expect((await titlesOf(brand))[0]).toBe('₹11,800 का पेमेंट मिल गया');
+    expect((await titlesOf(brand))[0]).toBe('₹11,800 का बिल चुकता हुआ');
 
     await as(creator).updateAccount({ language: 'en' });
     expect(await titlesOf(creator)).toEqual([

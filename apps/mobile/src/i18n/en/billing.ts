@@ -118,6 +118,8 @@ export const billing = {
   },
   tds: {
     toggle: 'We deducted TDS',
+    mendFirst:
+      'Correct the TDS to see how much to send. It can be at most 10% of an invoice’s taxable value.',
     deducted: 'TDS deducted',
     tan: 'Your TAN',
     tanHint: 'Creators still get their whole amount.',

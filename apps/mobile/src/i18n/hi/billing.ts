@@ -120,6 +120,8 @@ export const billing: Translation<typeof english> = {
   },
   tds: {
     toggle: 'हमने TDS काटा है',
+    mendFirst:
+      'भेजने की रकम देखने के लिए TDS ठीक करें। यह इनवॉइस की टैक्सेबल रकम का ज़्यादा से ज़्यादा 10% हो सकता है।',
     deducted: 'काटा गया TDS',
     tan: 'आपका TAN',
     tanHint: 'क्रिएटर को फिर भी पूरी रकम मिलती है।',

@@ -21,11 +21,11 @@ export const invoicesPaid = defineNotice<Amount & { number: string; count: numbe
   kind: 'invoices_paid',
   ...aboutBilling,
   en: ({ amountPaise, number, count }) => ({
-    title: `${rupees(amountPaise)} received`,
+    title: `${rupees(amountPaise)} settled`,
     body: count > 1 ? `${count} invoices are paid.` : `Invoice ${number} is paid.`,
   }),
   hi: ({ amountPaise, number, count }) => ({
-    title: `${rupees(amountPaise)} का पेमेंट मिल गया`,
+    title: `${rupees(amountPaise)} का बिल चुकता हुआ`,
     body: count > 1 ? `${count} इनवॉइस का पेमेंट हो गया।` : `इनवॉइस ${number} का पेमेंट हो गया।`,
   }),
 });

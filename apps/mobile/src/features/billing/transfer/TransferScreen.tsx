@@ -51,12 +51,13 @@ function Transfer({ bill }: { bill: Bill }): ReactNode {
     </>
   );
   const invoices = <BillCard bill={bill} form={form} />;
-  const send =
-    toSendPaise > 0 ? (
-      <SendCard bill={bill} amountPaise={toSendPaise} />
-    ) : (
-      <Notice message={t('transfer.nothingLeft')} />
-    );
+  const send = form.hasFaultyTds ? (
+    <Notice tone="attention" message={t('tds.mendFirst')} />
+  ) : toSendPaise > 0 ? (
+    <SendCard bill={bill} amountPaise={toSendPaise} />
+  ) : (
+    <Notice message={t('transfer.nothingLeft')} />
+  );
   const report = (
     <Card>
       <Heading>{t('transfer.report')}</Heading>

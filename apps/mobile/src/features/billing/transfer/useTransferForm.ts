@@ -23,6 +23,8 @@ export interface TransferForm extends RequestForm<TransferValues> {
   heldPaise: number;
   /** The bill, less TDS and what has already arrived. */
   toSendPaise: number;
+  /** Until it is mended, the amount to send is not known. */
+  hasFaultyTds: boolean;
 }
 
 /** The TDS fields, filled with an amount for each invoice. */
@@ -89,5 +91,9 @@ export function useTransferForm(bill: Bill): TransferForm {
   const tdsPaise = hasTds ? bill.lines.reduce((sum, line) => sum + deducted(line), 0) : 0;
   const heldPaise = bill.transferSoFar?.heldPaise ?? 0;
   const toSendPaise = Math.max(bill.totalPaise - tdsPaise - heldPaise, 0);
-  return { ...form, tdsPaise, heldPaise, toSendPaise };
+  const isFaulty = (line: BillLine): boolean =>
+    Boolean(tds[line.dealId]?.trim()) &&
+    !tdsInput(line.taxablePaise).safeParse(tds[line.dealId]).success;
+  const hasFaultyTds = hasTds && bill.lines.some(isFaulty);
+  return { ...form, tdsPaise, heldPaise, toSendPaise, hasFaultyTds };
 }
